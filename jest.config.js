@@ -1,0 +1,52 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/react-native-skia',
+  '@wuba',
+  'echarts',
+  'zrender',
+  'tinybase',
+  '@lingui',
+  '@messageformat',
+  '@formatjs',
+  'lucide-react-native',
+  'p-queue',
+  'p-timeout',
+  'uuid',
+  'cmu-pronouncing-dictionary',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.[jt]sx?$': iosPreset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns,
+};
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // The first screen test of a file loads every route, which is slow on a cold transform cache.
+  testTimeout: 180_000,
+  projects: [
+    { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    { ...nodeProject, displayName: 'browser', testMatch: ['<rootDir>/test/browser/*.test.ts'] },
+  ],
+};
