@@ -1,0 +1,84 @@
+import { type Clip, convertMsToSampleCount } from './clip';
+import {
+  BLOCK_MS,
+  computeEnvelope,
+  convertDbToPowerRatio,
+  type Envelope,
+  findBlockRange,
+} from './envelope';
+
+const WORD_RANGE_DB = 45;
+const ACTIVE_RANGE_DB = 20;
+const LEAD_IN_MS = 15;
+const TAIL_MS = 40;
+const FADE_MS = 5;
+const MIN_WORD_MS = 80;
+const TARGET_LEVEL_DBFS = -20;
+const MAX_PEAK = 0.98;
+/** ExoPlayer can fail to play a file that is shorter than one second. */
+const MIN_FILE_MS = 1050;
+const MIN_PADDING_MS = 200;
+
+/** Trims the silence around the word and sets its level. Throws for an implausibly short word. */
+export function normalizeClip(clip: Clip): Clip {
+  const { sampleRate } = clip;
+  const envelope = computeEnvelope(clip);
+  const { start, end } = findBlockRange(envelope, WORD_RANGE_DB);
+  const wordMs = envelope.maxPower > 0 ? (end - start) * BLOCK_MS : 0;
+  if (wordMs < MIN_WORD_MS) {
+    throw new Error(`Word is too short: durationMs=${wordMs}, minimum=${MIN_WORD_MS}`);
+  }
+  const samples = clip.samples.slice(
+    Math.max(0, start * envelope.blockLength - convertMsToSampleCount(LEAD_IN_MS, sampleRate)),
+    end * envelope.blockLength + convertMsToSampleCount(TAIL_MS, sampleRate),
+  );
+  const gain = Math.sqrt(convertDbToPowerRatio(TARGET_LEVEL_DBFS) / computeActivePower(envelope));
+  applyGain(samples, Math.min(gain, MAX_PEAK / findPeak(samples)));
+  applyFades(samples, convertMsToSampleCount(FADE_MS, sampleRate));
+  return { samples, sampleRate };
+}
+
+/** Appends silence: at least 200 ms, and enough for the clip to last just over one second. */
+export function padClip({ samples, sampleRate }: Clip): Clip {
+  const paddedSamples = new Float32Array(
+    Math.max(
+      convertMsToSampleCount(MIN_FILE_MS, sampleRate),
+      samples.length + convertMsToSampleCount(MIN_PADDING_MS, sampleRate),
+    ),
+  );
+  paddedSamples.set(samples);
+  return { samples: paddedSamples, sampleRate };
+}
+
+function computeActivePower({ powers, maxPower }: Envelope): number {
+  const minPower = maxPower * convertDbToPowerRatio(-ACTIVE_RANGE_DB);
+  const activePowers = powers.filter((power) => power >= minPower);
+  return activePowers.reduce((a, b) => a + b, 0) / activePowers.length;
+}
+
+function findPeak(samples: Float32Array): number {
+  let peak = 0;
+  for (let index = 0, { length } = samples; index < length; index++) {
+    const sample = samples[index] ?? 0;
+    const amplitude = sample < 0 ? -sample : sample;
+    if (amplitude > peak) {
+      peak = amplitude;
+    }
+  }
+  return peak;
+}
+
+function applyGain(samples: Float32Array, gain: number): void {
+  for (let index = 0, { length } = samples; index < length; index++) {
+    samples[index] = (samples[index] ?? 0) * gain;
+  }
+}
+
+/** A cut at a nonzero sample would click. */
+function applyFades(samples: Float32Array, fadeLength: number): void {
+  for (let index = 0; index < fadeLength; index++) {
+    const mirrorIndex = samples.length - 1 - index;
+    samples[index] = ((samples[index] ?? 0) * index) / fadeLength;
+    samples[mirrorIndex] = ((samples[mirrorIndex] ?? 0) * index) / fadeLength;
+  }
+}
