@@ -37,7 +37,7 @@ const LANGUAGE_PRIORS = [
     borderIds: ['strut-trap', 'strut-lot', 'trap-lot', 'nurse-start', 'thought-goat'],
   },
   {
-    // Android before version 15 can report Indonesian under its legacy code "in".
+    // Android can report Indonesian under its legacy code "in".
     languages: ['vi', 'th', 'id', 'in'],
     borderIds: ['dress-trap', 'kit-fleece', 'foot-goose', 'dress-face', 'strut-lot'],
   },

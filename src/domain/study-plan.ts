@@ -1,130 +1,116 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 
 import { rankBorders } from './border-estimate';
-import type { BorderEstimate, EstimateInput } from './border-estimate';
-import { composeMixedRound } from './mixed-round';
-import { countUnheardPairs, hasNewWordsRound } from './pair-selection';
+import type { BorderEstimate } from './border-estimate';
+import {
+  isAtChance,
+  isReviewDue,
+  isTrainingDue,
+  isUndecided,
+  isWeak,
+  planAdvancement,
+  planBorderStep,
+  planSearchRound,
+} from './border-step';
+import type { PlanContext, PlanInput, StudyStep } from './border-step';
 import { PAIRS_PER_ROUND, TRIALS_PER_ROUND } from './round';
-import type { RoundMode, RoundRequest } from './round';
-import { getScoreBand, MIN_SCORED_ANSWER_COUNT } from './score';
+import { MIN_SCORED_ANSWER_COUNT } from './score';
 
-const FIRST_SCORE_ROUND = 4;
-const SEARCH_ROUND_COUNT = 8;
-const SETTLED_PROBABILITY = 0.9;
-const LIKELY_WEAK_PROBABILITY = 0.75;
-const COVERAGE_INTERVAL = 4;
-const NEAR_CHANCE_SCORE = 60;
-const MIN_NEAR_CHANCE_ANSWER_COUNT = 20;
-const TRAINING_INTERVAL = 12;
-const REVIEW_AGE_MS = 21 * 24 * 60 * 60 * 1000;
-const RECOMMENDED_VOICE_COUNT = 3;
+export type { StudyStep };
 
-type RoundReason =
-  'findWeakBorders' | 'firstScore' | 'weakBorder' | 'newWords' | 'abx' | 'review' | 'keepFresh';
+const TRIALS_PER_PAIR = TRIALS_PER_ROUND / PAIRS_PER_ROUND;
+const FIRST_SCORE_ROUND_NUMBER = 4;
+const MAX_SEARCH_ROUND_COUNT = 8;
+/** This many weak borders end the search early: they are enough to practice in turn. */
+const SEARCH_WEAK_BORDER_COUNT = 3;
+/** After the search, one round in this many goes to the border heard least recently. */
+const ROTATION_INTERVAL = 4;
 
-export type StudyStep =
-  | { kind: 'round'; request: RoundRequest; reason: RoundReason }
-  | { kind: 'train'; borderId: string }
-  | { kind: 'voices' };
-
-interface PlanInput extends EstimateInput {
-  readonly now: Date;
-  readonly isVoiceTipDismissed: boolean;
-}
-
-interface PlanContext extends PlanInput {
-  readonly borders: readonly BorderEstimate[];
-  readonly roundCount: number;
-}
-
-/** Returns the next step, or null if no border has an eligible voice. */
+/** Returns the step of the first rule that applies, or null if no border has an eligible voice. */
 export function planNextStep(input: PlanInput): StudyStep | null {
-  const context = {
-    ...input,
-    borders: rankBorders(input),
-    roundCount: input.progress.finishedRoundCount,
-  };
+  const context = { ...input, borders: rankBorders(input) };
   return (
-    planFirstScore(context) ?? planSearch(context) ?? planPractice(context) ?? planCoverage(context)
+    planFirstScore(context) ??
+    planReviewAfterBreak(context) ??
+    planSearch(context) ??
+    planScheduledRotation(context) ??
+    planTraining(context) ??
+    planGreenFollowUp(context) ??
+    planWeakBorder(context) ??
+    planRotation(context)
   );
 }
 
+/** Gives the weakest border the answers that it lacks, if no border has a score by round 4. */
 function planFirstScore(context: PlanContext): StudyStep | null {
   const [weakest] = context.borders;
-  if (!weakest || context.roundCount + 1 < FIRST_SCORE_ROUND) return null;
+  if (!weakest || getNextRoundNumber(context) < FIRST_SCORE_ROUND_NUMBER) return null;
   if (context.borders.some((border) => border.score !== null)) return null;
-  const missingCount = MIN_SCORED_ANSWER_COUNT - weakest.recentAnswers.length;
-  const pairCount = Math.ceil(missingCount / (TRIALS_PER_ROUND / PAIRS_PER_ROUND));
-  return createSearchStep(context, weakest, pairCount);
+  const missingAnswerCount = MIN_SCORED_ANSWER_COUNT - weakest.recentAnswers.length;
+  return planSearchRound(weakest, context, Math.ceil(missingAnswerCount / TRIALS_PER_PAIR));
 }
 
+/** Resumes with the weakest scored border when even the latest round is weeks old. */
+function planReviewAfterBreak(context: PlanContext): StudyStep | null {
+  const latest = maxBy(context.borders, (border) => border.lastSequenceNumber);
+  if (!latest || !isReviewDue(latest, context)) return null;
+  const weakest = context.borders.find((border) => border.score !== null);
+  return weakest ? planBorderStep(weakest, context) : null;
+}
+
+/** Plays mixed rounds with a new learner until there is enough to practice. */
 function planSearch(context: PlanContext): StudyStep | null {
-  if (context.roundCount >= SEARCH_ROUND_COUNT) return null;
-  const [first] = selectUnsettledBorders(context);
-  return first ? createSearchStep(context, first) : null;
+  const { borders } = context;
+  const isSearchOver =
+    getNextRoundNumber(context) > MAX_SEARCH_ROUND_COUNT ||
+    borders.filter(isWeak).length >= SEARCH_WEAK_BORDER_COUNT ||
+    borders.some(isAtChance);
+  const border = borders.find(isUndecided);
+  return border && !isSearchOver ? planSearchRound(border, context) : null;
 }
 
-function planPractice(context: PlanContext): StudyStep | null {
-  const { borders, roundCount } = context;
-  if ((roundCount + 1) % COVERAGE_INTERVAL === 0) return null;
-  const border = maxBy(
-    borders.filter((border) => isWeak(border) && border.lastSequenceNumber < roundCount),
-    (border) => roundCount - border.lastSequenceNumber,
-  );
-  if (!border) return null;
-  const isTrainingDue =
-    (border.score ?? 100) <= NEAR_CHANCE_SCORE &&
-    border.recentAnswers.length >= MIN_NEAR_CHANCE_ANSWER_COUNT &&
-    roundCount - (border.roundCountAtLastTraining ?? -Infinity) >= TRAINING_INTERVAL;
-  return isTrainingDue
-    ? { kind: 'train', borderId: border.borderId }
-    : createSingleStep(border, 'AB', 'weakBorder');
+/** Precedes the rules that favor some borders, so that they cannot starve the others. */
+function planScheduledRotation(context: PlanContext): StudyStep | null {
+  return getNextRoundNumber(context) % ROTATION_INTERVAL === 0 ? planRotation(context) : null;
 }
 
-function planCoverage(context: PlanContext): StudyStep | null {
-  const { catalog, progress } = context;
-  const border = minBy(context.borders, (border) => border.lastSequenceNumber);
-  if (!border) return null;
-  if (border.score === null) return createSearchStep(context, border);
-  if (context.now.getTime() - Date.parse(border.lastHeardAt ?? '') >= REVIEW_AGE_MS)
-    return createSingleStep(border, 'AB', 'review');
-  if (isWeak(border)) return createSingleStep(border, 'AB', 'weakBorder');
-  if (!context.isVoiceTipDismissed && border.eligibleVoices.length < RECOMMENDED_VOICE_COUNT)
-    return { kind: 'voices' };
-  if (border.isAbxUnlocked && border.abxAnswerCount === 0)
-    return createSingleStep(border, 'ABX', 'abx');
-  if (
-    hasNewWordsRound(catalog, border.borderId) &&
-    countUnheardPairs(catalog, progress, border.borderId) > 0
-  )
-    return createSingleStep(border, 'newWords', 'newWords');
-  return createSingleStep(border, 'AB', 'keepFresh');
+/** Follows a round that left a border at chance with Train, and Train with a quiz. */
+function planTraining(context: PlanContext): StudyStep | null {
+  const wasJustTrained = (border: BorderEstimate): boolean =>
+    border.roundCountAtLastTraining === context.progress.finishedRoundCount;
+  const border =
+    context.borders.filter(isAtChance).find(wasJustTrained) ??
+    selectRecentBorders(context).find((recent) => isTrainingDue(recent, context));
+  return border ? planBorderStep(border, context) : null;
 }
 
-function isWeak(border: BorderEstimate): boolean {
-  return border.score === null
-    ? border.weakProbability >= LIKELY_WEAK_PROBABILITY
-    : getScoreBand(border.score) !== 'high';
+function planGreenFollowUp(context: PlanContext): StudyStep | null {
+  const steps = selectRecentBorders(context).map((border) => planAdvancement(border, context));
+  return steps.find((step) => step !== null) ?? null;
 }
 
-function selectUnsettledBorders(context: PlanContext): BorderEstimate[] {
-  return context.borders.filter(
-    (border) => border.score === null && border.weakProbability < SETTLED_PROBABILITY,
-  );
+/** Takes the weak borders in turn, and never one that the latest round had. */
+function planWeakBorder(context: PlanContext): StudyStep | null {
+  const border = findLeastRecentBorder(context.borders.filter(isWeak));
+  if (!border || border.lastSequenceNumber === context.progress.finishedRoundCount) return null;
+  return planBorderStep(border, context);
 }
 
-function createSearchStep(context: PlanContext, first: BorderEstimate, pairCount = 1): StudyStep {
-  const request = composeMixedRound(
-    context.catalog,
-    first,
-    selectUnsettledBorders(context),
-    pairCount,
-  );
-  return request
-    ? { kind: 'round', request, reason: 'findWeakBorders' }
-    : createSingleStep(first, 'AB', 'firstScore');
+function planRotation(context: PlanContext): StudyStep | null {
+  const border = findLeastRecentBorder(context.borders);
+  return border ? planBorderStep(border, context) : null;
 }
 
-function createSingleStep(border: BorderEstimate, mode: RoundMode, reason: RoundReason): StudyStep {
-  return { kind: 'round', request: { mode, borderIds: [border.borderId] }, reason };
+function getNextRoundNumber({ progress }: PlanContext): number {
+  return progress.finishedRoundCount + 1;
+}
+
+/** Covers the last two rounds, because a scheduled rotation can postpone a follow-up by one. */
+function selectRecentBorders({ borders, progress }: PlanContext): BorderEstimate[] {
+  return borders.filter((border) => border.lastSequenceNumber >= progress.finishedRoundCount - 1);
+}
+
+/** Compares round numbers, never the clock. Of equally recent borders, the weakest wins. */
+function findLeastRecentBorder(borders: readonly BorderEstimate[]): BorderEstimate | undefined {
+  return minBy(borders, (border) => border.lastSequenceNumber);
 }
