@@ -1,37 +1,66 @@
-import { mean, range } from 'es-toolkit';
+import { mean, range, windowed } from 'es-toolkit';
 
-import type { Clip } from './clip';
-import { computeEnvelope, convertDbToPowerRatio, findBlockRange } from './envelope';
-import { computeMfcc, FRAME_LENGTH } from './mfcc';
-import { resampleForAnalysis } from './resampling';
+import { type Clip, convertMsToSampleCount } from './clip';
+import { BLOCK_MS, computeEnvelope, convertDbToPowerRatio, findBlockRange } from './envelope';
+import { computeMfccFrames } from './mfcc';
+import { ANALYSIS_SAMPLE_RATE, resampleForAnalysis } from './resampling';
 import { computeAlignedDistances, type FrameSequence } from './time-warping';
 
+/** Set from the tuning split of `npm run evaluate:audio`, which prints the current optimum. */
+export const CONTRAST_THRESHOLD_DB = 2.5;
+
+/** Frames further below the loudest one are mostly consonants, which a minimal pair shares. */
+const VOWEL_RANGE_DB = 15;
+const HOP_MS = 10;
+/** Half a frame, plus the length of the resampling kernel. */
+const FRAME_MARGIN_MS = 20;
+/** 80 ms, about one short vowel. A mean over the whole word would dilute the vowel's difference. */
+const WINDOW_STEP_COUNT = 8;
+
 export interface ClipFeatures {
+  /** The MFCCs of the loud frames, in order. */
   readonly frames: FrameSequence;
 }
 
+/** Tells whether two words of one voice differ in more than level, timing and sample rate. */
 export function isContrastAudible(clipA: Clip, clipB: Clip): boolean {
   return areFeaturesDistinct(extractFeatures(clipA), extractFeatures(clipB));
 }
 
+/** The first step of isContrastAudible, for a caller that yields to the event loop in between. */
 export function extractFeatures(clip: Clip): ClipFeatures {
+  const { sampleRate } = clip;
   const envelope = computeEnvelope(clip);
-  const { start, end } = findBlockRange(envelope, 20);
+  const { blockLength, powers, maxPower } = envelope;
+  const { start, end } = findBlockRange(envelope, VOWEL_RANGE_DB);
+
+  const marginLength = convertMsToSampleCount(FRAME_MARGIN_MS, sampleRate);
+  const startIndex = Math.max(0, start * blockLength - marginLength);
   const samples = resampleForAnalysis({
-    samples: clip.samples.subarray(start * envelope.blockLength, end * envelope.blockLength),
-    sampleRate: clip.sampleRate,
+    samples: clip.samples.subarray(startIndex, end * blockLength + marginLength),
+    sampleRate,
   });
-  const minPower = envelope.maxPower * convertDbToPowerRatio(-20);
-  const frames = range(start, end, 2)
-    .filter((blockIndex) => (envelope.powers[blockIndex] ?? 0) >= minPower)
-    .map((blockIndex) => computeMfcc(samples, (blockIndex - start) * 40 - FRAME_LENGTH / 2));
-  return { frames };
+
+  const minPower = maxPower * convertDbToPowerRatio(-VOWEL_RANGE_DB);
+  const centerIndices = range(start, end, HOP_MS / BLOCK_MS)
+    .filter((blockIndex) => (powers[blockIndex] ?? 0) > minPower)
+    .map((blockIndex) =>
+      Math.round(((blockIndex * blockLength - startIndex) * ANALYSIS_SAMPLE_RATE) / sampleRate),
+    );
+  return { frames: computeMfccFrames(samples, centerIndices) };
 }
 
+/** The second step of isContrastAudible. */
 export function areFeaturesDistinct(featuresA: ClipFeatures, featuresB: ClipFeatures): boolean {
+  return computeContrastDb(featuresA, featuresB) >= CONTRAST_THRESHOLD_DB;
+}
+
+/** Returns the spectral distance where the aligned words differ most, or 0 if one is silent. */
+export function computeContrastDb(featuresA: ClipFeatures, featuresB: ClipFeatures): number {
+  if (featuresA.frames.length === 0 || featuresB.frames.length === 0) {
+    return 0;
+  }
   const distances = computeAlignedDistances(featuresA.frames, featuresB.frames);
-  return distances.some(
-    (_, index) =>
-      mean(distances.slice(Math.max(0, Math.min(index, distances.length - 8))).slice(0, 8)) > 3,
-  );
+  const windows = windowed(distances, Math.min(WINDOW_STEP_COUNT, distances.length));
+  return Math.max(...windows.map(mean));
 }

@@ -12,7 +12,7 @@ export interface Envelope {
 }
 
 /** An inclusive start index and an exclusive end index. */
-export interface IndexRange {
+interface IndexRange {
   readonly start: number;
   readonly end: number;
 }

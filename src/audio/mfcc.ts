@@ -5,14 +5,14 @@ import { convertDbToPowerRatio } from './envelope';
 import { ANALYSIS_SAMPLE_RATE } from './resampling';
 
 /** 32 ms at the analysis sample rate. */
-export const FRAME_LENGTH = 256;
+const FRAME_LENGTH = 256;
 
 const MIN_FREQUENCY_HZ = 200;
 const MAX_FREQUENCY_HZ = 3400;
-const BAND_COUNT = 18;
+const BAND_COUNT = 16;
 const COEFFICIENT_COUNT = 8;
 const PRE_EMPHASIS = 0.9;
-/** Bands further below the strongest one are masked, and hold mostly noise and aliasing. */
+/** Bands further below the word's strongest band hold mostly noise, which varies between renders. */
 const SPECTRAL_RANGE_DB = 30;
 
 interface MelFilter {
@@ -34,25 +34,35 @@ const cosineBasis = range(1, COEFFICIENT_COUNT + 1).map((order) =>
 );
 
 /**
- * Returns the mel-frequency cepstral coefficients of the frame at startIndex. They are scaled so
- * that the Euclidean distance of two frames is the RMS difference of their smoothed spectra in dB.
+ * Returns the mel-frequency cepstral coefficients of the frame around each center index. They are
+ * scaled so that the Euclidean distance of two frames is the RMS difference of their smoothed
+ * spectra in dB. The samples must be at ANALYSIS_SAMPLE_RATE.
  */
-export function computeMfcc(samples: Float32Array, startIndex: number): number[] {
+export function computeMfccFrames(
+  samples: Float32Array,
+  centerIndices: readonly number[],
+): number[][] {
+  const frames = centerIndices.map((centerIndex) => computeBandPowers(samples, centerIndex));
+  const maxBandPower = Math.max(Number.EPSILON, ...frames.map((powers) => Math.max(...powers)));
+  const floorPower = maxBandPower * convertDbToPowerRatio(-SPECTRAL_RANGE_DB);
+  return frames.map((bandPowers) => {
+    const bandLevels = bandPowers.map((power) => 10 * Math.log10(power + floorPower));
+    return cosineBasis.map((basis) => computeDotProduct(basis, bandLevels));
+  });
+}
+
+function computeBandPowers(samples: Float32Array, centerIndex: number): number[] {
+  const startIndex = centerIndex - FRAME_LENGTH / 2;
   const frame = new Float64Array(FRAME_LENGTH);
   for (let index = 0; index < FRAME_LENGTH; index++) {
     frame[index] = (samples[startIndex + index] ?? 0) * (hannWindow[index] ?? 0);
   }
   const spectrum = new Float64Array(2 * FRAME_LENGTH);
   fft.realTransform(spectrum, frame);
-
-  const bandPowers = melFilters.map((filter) => computeBandPower(spectrum, filter));
-  const floorPower =
-    Math.max(...bandPowers) * convertDbToPowerRatio(-SPECTRAL_RANGE_DB) + Number.EPSILON;
-  const bandLevels = bandPowers.map((power) => 10 * Math.log10(power + floorPower));
-  return cosineBasis.map((basis) => computeDotProduct(basis, bandLevels));
+  return melFilters.map((filter) => applyMelFilter(spectrum, filter));
 }
 
-function computeBandPower(spectrum: Float64Array, { firstBin, weights }: MelFilter): number {
+function applyMelFilter(spectrum: Float64Array, { firstBin, weights }: MelFilter): number {
   let power = 0;
   for (let index = 0; index < weights.length; index++) {
     const real = spectrum[2 * (firstBin + index)] ?? 0;
