@@ -80,12 +80,15 @@ function planTraining(context: PlanContext): StudyStep | null {
     border.roundCountAtLastTraining === context.progress.finishedRoundCount;
   const border =
     context.borders.filter(isAtChance).find(wasJustTrained) ??
-    selectRecentBorders(context).find((recent) => isTrainingDue(recent, context));
+    selectRecentlyPracticedBorders(context).find((recent) => isTrainingDue(recent, context));
   return border ? planBorderStep(border, context) : null;
 }
 
+/** Follows a round that left a border green with New words, then ABX, then more voices. */
 function planGreenFollowUp(context: PlanContext): StudyStep | null {
-  const steps = selectRecentBorders(context).map((border) => planAdvancement(border, context));
+  const steps = selectRecentlyPracticedBorders(context).map((border) =>
+    planAdvancement(border, context),
+  );
   return steps.find((step) => step !== null) ?? null;
 }
 
@@ -105,9 +108,16 @@ function getNextRoundNumber({ progress }: PlanContext): number {
   return progress.finishedRoundCount + 1;
 }
 
-/** Covers the last two rounds, because a scheduled rotation can postpone a follow-up by one. */
-function selectRecentBorders({ borders, progress }: PlanContext): BorderEstimate[] {
-  return borders.filter((border) => border.lastSequenceNumber >= progress.finishedRoundCount - 1);
+/**
+ * Returns the borders that had one of the last two rounds to themselves. Two rounds count,
+ * because a scheduled rotation can postpone a follow-up by one.
+ */
+function selectRecentlyPracticedBorders({ borders, progress }: PlanContext): BorderEstimate[] {
+  const { finishedRoundCount } = progress;
+  return [finishedRoundCount, finishedRoundCount - 1].flatMap((sequenceNumber) => {
+    const roundBorders = borders.filter((border) => border.lastSequenceNumber === sequenceNumber);
+    return roundBorders.length === 1 ? roundBorders : [];
+  });
 }
 
 /** Compares round numbers, never the clock. Of equally recent borders, the weakest wins. */
