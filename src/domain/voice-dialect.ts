@@ -1,7 +1,7 @@
 import type { Accent } from './voice';
 
 const SCOTTISH_LANGUAGE = 'en-scotland';
-export const REGIONAL_LANGUAGE = 'en-regional';
+const REGIONAL_LANGUAGE = 'en-regional';
 export const UNSPECIFIED_LANGUAGE = 'en';
 
 const ACCENT_BY_LANGUAGE = new Map<string, Accent>([

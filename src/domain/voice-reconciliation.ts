@@ -1,6 +1,5 @@
 import type { Border } from './border';
 import type { Voice } from './voice';
-import { REGIONAL_LANGUAGE } from './voice-dialect';
 import { formatGeneratedVoiceName, parseGeneratedVoiceNumber } from './voice-selection';
 
 interface ReconciliationInput {
@@ -10,22 +9,15 @@ interface ReconciliationInput {
   readonly borders: readonly Border[];
 }
 
-/** The dialects of northern England and the Midlands lack the FOOT-STRUT split. */
-const REGIONAL_EXCLUDED_BORDER_ID = 'foot-strut';
-
 function getExcludedBorderIds({ accent, language }: Voice, borders: readonly Border[]): string[] {
-  const isRegional = language === REGIONAL_LANGUAGE;
-  const isListedLocale =
-    accent === 'other' &&
-    !isRegional &&
-    borders.some((border) => border.excludedLocales.includes(language));
+  const isListedDialect =
+    accent === 'other' && borders.some((border) => border.excludedLocales.includes(language));
 
   return borders
-    .filter(
-      (border) =>
-        border.excludedLocales.includes(language) ||
-        (!isListedLocale && border.excludedAccents.includes(accent)) ||
-        (isRegional && border.id === REGIONAL_EXCLUDED_BORDER_ID),
+    .filter((border) =>
+      isListedDialect
+        ? border.excludedLocales.includes(language)
+        : border.excludedAccents.includes(accent),
     )
     .map((border) => border.id);
 }

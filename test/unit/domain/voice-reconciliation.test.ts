@@ -1,9 +1,13 @@
 import { reconcileVoices } from '../../../src/domain/voice-reconciliation';
 
 const BORDERS = [
-  { id: 'kit-fleece', excludedAccents: ['other'], excludedLocales: ['en-NG'] },
-  { id: 'foot-strut', excludedAccents: ['IE'], excludedLocales: [] },
-  { id: 'thought-north', excludedAccents: ['UK', 'other'], excludedLocales: ['en-NZ'] },
+  { id: 'kit-fleece', excludedAccents: ['other'], excludedLocales: ['en-NG', 'en-regional'] },
+  { id: 'foot-strut', excludedAccents: ['IE'], excludedLocales: ['en-regional'] },
+  {
+    id: 'thought-north',
+    excludedAccents: ['UK', 'other'],
+    excludedLocales: ['en-NZ', 'en-regional'],
+  },
 ];
 
 function createVoice(talkerId, accent, overrides = {}) {
