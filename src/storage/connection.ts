@@ -11,7 +11,7 @@ import type { WorkingSet } from './working-set';
 import { createWorkingStore } from './working-store';
 import type { WorkingSetReader } from './working-store';
 
-export interface WriteContext {
+interface WriteContext {
   readonly database: Database;
   /** Runs writeRows in one SQL transaction, and publishes changes once it has committed. */
   readonly commit: (changes: Partial<WorkingSet>, writeRows: () => Promise<void>) => Promise<void>;

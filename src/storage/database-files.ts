@@ -15,7 +15,7 @@ export interface Snapshot {
   readonly localDate: string;
 }
 
-export interface DatabaseFiles {
+interface DatabaseFiles {
   readonly hasMainDatabase: boolean;
   /** Newest first. */
   readonly snapshots: readonly Snapshot[];
