@@ -1,9 +1,9 @@
 import { mean, range, windowed } from 'es-toolkit';
 
 import { type Clip, convertMsToSampleCount } from './clip';
-import { BLOCK_MS, computeEnvelope, convertDbToPowerRatio, findBlockRange } from './envelope';
+import { BLOCK_MS, computeEnvelope, findBlockRange, getPowerBelowMax } from './envelope';
 import { computeMfccFrames } from './mfcc';
-import { ANALYSIS_SAMPLE_RATE, resampleForAnalysis } from './resampling';
+import { resampleForAnalysis } from './resampling';
 import { computeAlignedDistances, type FrameSequence } from './time-warping';
 
 /** Set from the tuning split of `npm run evaluate:audio`, which prints the current optimum. */
@@ -11,6 +11,8 @@ export const CONTRAST_THRESHOLD_DB = 2.5;
 
 /** Frames further below the loudest one are mostly consonants, which a minimal pair shares. */
 const VOWEL_RANGE_DB = 15;
+/** Wider than VOWEL_RANGE_DB, because the loudest block before resampling can be a fricative. */
+const CROP_RANGE_DB = 18;
 const HOP_MS = 10;
 /** Half a frame, plus the length of the resampling kernel. */
 const FRAME_MARGIN_MS = 20;
@@ -29,25 +31,15 @@ export function isContrastAudible(clipA: Clip, clipB: Clip): boolean {
 
 /** The first step of isContrastAudible, for a caller that yields to the event loop in between. */
 export function extractFeatures(clip: Clip): ClipFeatures {
-  const { sampleRate } = clip;
-  const envelope = computeEnvelope(clip);
-  const { blockLength, powers, maxPower } = envelope;
+  const analysisClip = resampleForAnalysis(cropToLoudBlocks(clip));
+  // Measured after resampling, so that fricative energy above 4 kHz selects no frame.
+  const envelope = computeEnvelope(analysisClip);
   const { start, end } = findBlockRange(envelope, VOWEL_RANGE_DB);
-
-  const marginLength = convertMsToSampleCount(FRAME_MARGIN_MS, sampleRate);
-  const startIndex = Math.max(0, start * blockLength - marginLength);
-  const samples = resampleForAnalysis({
-    samples: clip.samples.subarray(startIndex, end * blockLength + marginLength),
-    sampleRate,
-  });
-
-  const minPower = maxPower * convertDbToPowerRatio(-VOWEL_RANGE_DB);
+  const minPower = getPowerBelowMax(envelope, VOWEL_RANGE_DB);
   const centerIndices = range(start, end, HOP_MS / BLOCK_MS)
-    .filter((blockIndex) => (powers[blockIndex] ?? 0) > minPower)
-    .map((blockIndex) =>
-      Math.round(((blockIndex * blockLength - startIndex) * ANALYSIS_SAMPLE_RATE) / sampleRate),
-    );
-  return { frames: computeMfccFrames(samples, centerIndices) };
+    .filter((blockIndex) => (envelope.powers[blockIndex] ?? 0) > minPower)
+    .map((blockIndex) => blockIndex * envelope.blockLength);
+  return { frames: computeMfccFrames(analysisClip.samples, centerIndices) };
 }
 
 /** The second step of isContrastAudible. */
@@ -63,4 +55,16 @@ export function computeContrastDb(featuresA: ClipFeatures, featuresB: ClipFeatur
   const distances = computeAlignedDistances(featuresA.frames, featuresB.frames);
   const windows = windowed(distances, Math.min(WINDOW_STEP_COUNT, distances.length));
   return Math.max(...windows.map(mean));
+}
+
+/** Resampling is the most expensive step, so it skips the silence and the soft consonants. */
+function cropToLoudBlocks(clip: Clip): Clip {
+  const envelope = computeEnvelope(clip);
+  const { start, end } = findBlockRange(envelope, CROP_RANGE_DB);
+  const marginLength = convertMsToSampleCount(FRAME_MARGIN_MS, clip.sampleRate);
+  const samples = clip.samples.subarray(
+    Math.max(0, start * envelope.blockLength - marginLength),
+    end * envelope.blockLength + marginLength,
+  );
+  return { samples, sampleRate: clip.sampleRate };
 }

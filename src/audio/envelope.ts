@@ -1,6 +1,11 @@
+import { range, sum } from 'es-toolkit';
+
 import { type Clip, convertMsToSampleCount, findTrailingZerosIndex } from './clip';
 
 export const BLOCK_MS = 5;
+
+/** In blocks. A window of 20 ms spans a pitch period of any voice, which removes the ripple. */
+const WINDOW_RADIUS = 2;
 
 /** The power of a clip over time. */
 export interface Envelope {
@@ -12,7 +17,7 @@ export interface Envelope {
 }
 
 /** An inclusive start index and an exclusive end index. */
-interface IndexRange {
+export interface BlockRange {
   readonly start: number;
   readonly end: number;
 }
@@ -28,35 +33,37 @@ export function computeEnvelope({ samples, sampleRate }: Clip): Envelope {
   const squareSums: number[] = [];
   for (let blockStart = 0; blockStart < endIndex; blockStart += blockLength) {
     const blockEnd = Math.min(blockStart + blockLength, endIndex);
-    let sum = 0;
+    let blockSum = 0;
     let squareSum = 0;
     for (let index = blockStart; index < blockEnd; index++) {
       const sample = samples[index] ?? 0;
-      sum += sample;
+      blockSum += sample;
       squareSum += sample * sample;
     }
-    sums.push(sum);
+    sums.push(blockSum);
     squareSums.push(squareSum);
   }
 
-  const powers = sums.map((_, blockIndex) => {
-    const mean = averageBlocks(sums, blockIndex) / blockLength;
-    return Math.max(0, averageBlocks(squareSums, blockIndex) / blockLength - mean * mean);
+  const powers = range(sums.length + WINDOW_RADIUS).map((blockIndex) => {
+    const start = Math.max(0, blockIndex - WINDOW_RADIUS);
+    const end = Math.min(sums.length, blockIndex + WINDOW_RADIUS);
+    const offsetEnergy =
+      sum(sums.slice(start, end)) ** 2 / Math.max(1, (end - start) * blockLength);
+    const energy = sum(squareSums.slice(start, end)) - offsetEnergy;
+    return Math.max(0, energy) / (2 * WINDOW_RADIUS * blockLength);
   });
-  return { blockLength, powers, maxPower: powers.reduce((a, b) => Math.max(a, b), 0) };
+  return { blockLength, powers, maxPower: Math.max(...powers) };
+}
+
+export function getPowerBelowMax({ maxPower }: Envelope, rangeDb: number): number {
+  return maxPower * convertDbToPowerRatio(-rangeDb);
 }
 
 /** Returns the blocks from the first to the last one within rangeDb of the loudest. */
-export function findBlockRange({ powers, maxPower }: Envelope, rangeDb: number): IndexRange {
-  const minPower = maxPower * convertDbToPowerRatio(-rangeDb);
+export function findBlockRange(envelope: Envelope, rangeDb: number): BlockRange {
+  const minPower = getPowerBelowMax(envelope, rangeDb);
   return {
-    start: powers.findIndex((power) => power >= minPower),
-    end: powers.findLastIndex((power) => power >= minPower) + 1,
+    start: envelope.powers.findIndex((power) => power >= minPower),
+    end: envelope.powers.findLastIndex((power) => power >= minPower) + 1,
   };
-}
-
-/** Four blocks span at least one pitch period of a low voice, which removes the pitch ripple. */
-function averageBlocks(values: readonly number[], blockIndex: number): number {
-  const neighbors = values.slice(Math.max(0, blockIndex - 2), blockIndex + 2);
-  return neighbors.reduce((a, b) => a + b, 0) / neighbors.length;
 }

@@ -1,29 +1,21 @@
-import { clamp } from 'es-toolkit';
+import { mean } from 'es-toolkit';
 
 import { type Clip, convertMsToSampleCount } from './clip';
 import {
-  BLOCK_MS,
   computeEnvelope,
   convertDbToPowerRatio,
   type Envelope,
-  findBlockRange,
+  getPowerBelowMax,
 } from './envelope';
+import { findWordBlocks } from './word-bounds';
 
-/** An initial /f/ or /h/ can be this far below the vowel. */
-const MAX_ONSET_RANGE_DB = 43;
-/** Sound this close to the vowel's level is speech, whatever the noise floor. */
-const MIN_ONSET_RANGE_DB = 36;
-const NOISE_MARGIN_DB = 10;
-const NOISE_PERCENTILE = 0.1;
-/** Wider than the onset range, because a long tail delays nothing and a final /t/ can be faint. */
-const TAIL_RANGE_DB = 55;
 const LEAD_IN_MS = 15;
 const TAIL_MS = 40;
 const FADE_MS = 5;
 /** The blocks within this range of the loudest one determine the level. */
 const ACTIVE_RANGE_DB = 20;
-const MIN_WORD_MS = 80;
-const TARGET_LEVEL_DBFS = -20;
+/** Leaves room for the peaks, which reach 20 dB above the level of a word. */
+const TARGET_LEVEL_DBFS = -21;
 const MAX_PEAK = 0.98;
 /** ExoPlayer can fail to play a file that is shorter than one second. */
 const MIN_FILE_MS = 1050;
@@ -33,10 +25,7 @@ const MIN_PADDING_MS = 200;
 export function normalizeClip(clip: Clip): Clip {
   const { sampleRate } = clip;
   const envelope = computeEnvelope(clip);
-  assertPlausibleDuration(envelope);
-
-  const { start } = findBlockRange(envelope, computeOnsetRangeDb(envelope));
-  const { end } = findBlockRange(envelope, TAIL_RANGE_DB);
+  const { start, end } = findWordBlocks(envelope);
   const samples = clip.samples.slice(
     Math.max(0, start * envelope.blockLength - convertMsToSampleCount(LEAD_IN_MS, sampleRate)),
     end * envelope.blockLength + convertMsToSampleCount(TAIL_MS, sampleRate),
@@ -60,27 +49,9 @@ export function padClip({ samples, sampleRate }: Clip): Clip {
   return { samples: paddedSamples, sampleRate };
 }
 
-/** Counts blocks instead of measuring their span, so that two distant clicks are not a word. */
-function assertPlausibleDuration({ powers, maxPower }: Envelope): void {
-  const minPower = maxPower * convertDbToPowerRatio(-MIN_ONSET_RANGE_DB);
-  const durationMs = powers.filter((power) => power > minPower).length * BLOCK_MS;
-  if (durationMs < MIN_WORD_MS) {
-    throw new Error(`Word is too short: durationMs=${durationMs}, minimum=${MIN_WORD_MS}`);
-  }
-}
-
-/** A voice built from recordings has background noise, which must not count as the onset. */
-function computeOnsetRangeDb({ powers, maxPower }: Envelope): number {
-  const sortedPowers = Float64Array.from(powers).sort();
-  const noisePower = sortedPowers[Math.floor(powers.length * NOISE_PERCENTILE)] ?? 0;
-  const signalToNoiseDb = 10 * Math.log10(maxPower / noisePower);
-  return clamp(signalToNoiseDb - NOISE_MARGIN_DB, MIN_ONSET_RANGE_DB, MAX_ONSET_RANGE_DB);
-}
-
-function computeActivePower({ powers, maxPower }: Envelope): number {
-  const minPower = maxPower * convertDbToPowerRatio(-ACTIVE_RANGE_DB);
-  const activePowers = powers.filter((power) => power >= minPower);
-  return activePowers.reduce((a, b) => a + b, 0) / activePowers.length;
+function computeActivePower(envelope: Envelope): number {
+  const minPower = getPowerBelowMax(envelope, ACTIVE_RANGE_DB);
+  return mean(envelope.powers.filter((power) => power >= minPower));
 }
 
 function findPeak(samples: Float32Array): number {

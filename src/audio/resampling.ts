@@ -9,9 +9,9 @@ const KERNEL_RADIUS = 3;
 const PHASE_COUNT = 64;
 
 /** Converts a clip of 8 kHz or more to ANALYSIS_SAMPLE_RATE with a polyphase windowed sinc. */
-export function resampleForAnalysis({ samples, sampleRate }: Clip): Float32Array {
+export function resampleForAnalysis({ samples, sampleRate }: Clip): Clip {
   if (sampleRate === ANALYSIS_SAMPLE_RATE) {
-    return samples;
+    return { samples, sampleRate };
   }
   const ratio = sampleRate / ANALYSIS_SAMPLE_RATE;
   const kernels = getKernels(ratio);
@@ -28,7 +28,7 @@ export function resampleForAnalysis({ samples, sampleRate }: Clip): Float32Array
     }
     output[outputIndex] = value;
   }
-  return output;
+  return { samples: output, sampleRate: ANALYSIS_SAMPLE_RATE };
 }
 
 function getTapCount(ratio: number): number {

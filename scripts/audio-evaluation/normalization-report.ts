@@ -1,0 +1,73 @@
+import { round } from 'es-toolkit';
+
+import type { LevelReading } from './level-meter';
+import type { PairMeasurement, WordMeasurement } from './measurement';
+import { computePercentile } from './percentile';
+
+const MAX_LOUDNESS_SPREAD_DB = 1;
+const MAX_ONSET_MS = 50;
+/** The fades shorten the reading slightly. A cut consonant would remove several times as much. */
+const MAX_LOST_MS = 10;
+
+/** Prints the level and timing of every word, and returns the targets that are missed. */
+export function reportNormalization(pairs: readonly PairMeasurement[]): string[] {
+  const words = pairs.flatMap((pair) => pair.words);
+  const raw = summarizeReadings(pairs, 'raw');
+  const normalized = summarizeReadings(pairs, 'normalized');
+  const maxLostMs = Math.max(
+    ...words.map((word) => word.raw.audibleMs - word.normalized.audibleMs),
+  );
+
+  console.log(`\nNormalization, ${words.length} clips of all voices`);
+  console.table(
+    Object.fromEntries(
+      (Object.keys(raw) as (keyof typeof raw)[]).map((name) => [
+        name,
+        { raw: round(raw[name], 2), normalized: round(normalized[name], 2) },
+      ]),
+    ),
+  );
+  console.log(`Longest audible sound removed from a word: ${maxLostMs.toFixed(1)} ms`);
+
+  const targets = {
+    'loudness spread': normalized.loudnessSpreadDb <= MAX_LOUDNESS_SPREAD_DB,
+    'onset delay': normalized.maxOnsetMs <= MAX_ONSET_MS,
+    'soft consonants': maxLostMs <= MAX_LOST_MS,
+    clipping: normalized.maxPeak < 0.99,
+  };
+  return Object.entries(targets)
+    .filter(([, isMet]) => !isMet)
+    .map(([name]) => name);
+}
+
+interface ReadingSummary {
+  /** Loudest minus quietest clip. */
+  readonly loudnessSpreadDb: number;
+  readonly maxPairDifferenceDb: number;
+  readonly weightedSpreadDb: number;
+  readonly maxWeightedPairDifferenceDb: number;
+  readonly medianOnsetMs: number;
+  readonly maxOnsetMs: number;
+  readonly maxPeak: number;
+}
+
+function summarizeReadings(
+  pairs: readonly PairMeasurement[],
+  version: keyof WordMeasurement,
+): ReadingSummary {
+  const listValues = (key: keyof LevelReading): number[] =>
+    pairs.flatMap(({ words }) => words.map((word) => word[version][key]));
+  const computeSpread = (key: keyof LevelReading): number =>
+    Math.max(...listValues(key)) - Math.min(...listValues(key));
+  const computeMaxPairDifference = (key: keyof LevelReading): number =>
+    Math.max(...pairs.map(({ words: [a, b] }) => Math.abs(a[version][key] - b[version][key])));
+  return {
+    loudnessSpreadDb: computeSpread('activeLevelDb'),
+    maxPairDifferenceDb: computeMaxPairDifference('activeLevelDb'),
+    weightedSpreadDb: computeSpread('weightedLevelDb'),
+    maxWeightedPairDifferenceDb: computeMaxPairDifference('weightedLevelDb'),
+    medianOnsetMs: computePercentile(listValues('onsetMs'), 0.5),
+    maxOnsetMs: Math.max(...listValues('onsetMs')),
+    maxPeak: Math.max(...listValues('peak')),
+  };
+}

@@ -1,0 +1,7 @@
+import { normalizeClip, padClip } from '../../src/audio/normalization';
+import { decodeWav, encodeWav } from '../../src/audio/wav';
+
+/** Converts an engine's output to the file that the app caches and plays. */
+export function prepareWav(bytes: Uint8Array): Uint8Array {
+  return encodeWav(padClip(normalizeClip(decodeWav(bytes))));
+}
