@@ -4,7 +4,7 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import type { TimePickerProps } from '../services/components';
 import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useTheme } from '../ui/theme';
 import { padToTwoDigits } from './system-clock';
 
 /** Uses a fixed January day, because today can be one on which daylight saving skips an hour. */
@@ -73,6 +73,11 @@ function AndroidTimePicker({
 export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
 
 const styles = StyleSheet.create({
-  button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16, borderRadius: 12 },
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.tile,
+  },
   pressed: { opacity: 0.6 },
 });

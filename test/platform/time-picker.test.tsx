@@ -1,0 +1,52 @@
+import { setupI18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createAccessibilitySettings } from '../../src/platform/accessibility-settings';
+import { TimePicker } from '../../src/platform/time-picker';
+import { ServicesContext } from '../../src/services/services-context';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+/** Returns the options that the native picker receives once it is open. */
+function openPicker(onChange) {
+  render(
+    <I18nProvider i18n={setupI18n({ locale: 'en', messages: { en: {} } })}>
+      <ServicesContext value={{ accessibilitySettings: createAccessibilitySettings() }}>
+        <TimePicker
+          time="19:30"
+          displayText="7:30 PM"
+          locale="en"
+          accessibilityLabel="Reminder time"
+          onChange={onChange}
+        />
+      </ServicesContext>
+    </I18nProvider>,
+  );
+  if (Platform.OS === 'ios') return DateTimePicker.mock.lastCall[0];
+
+  fireEvent.press(
+    screen.getByRole('button', { name: 'Reminder time', value: { text: '7:30 PM' } }),
+  );
+  return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+it('opens at the given time', () => {
+  const { mode, value } = openPicker(jest.fn());
+
+  expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 19, 30]);
+});
+
+it('reports the picked time as HH:mm', () => {
+  const onChange = jest.fn();
+
+  openPicker(onChange).onValueChange({}, new Date(2025, 0, 15, 8, 5));
+
+  expect(onChange).toHaveBeenCalledWith('08:05');
+});
