@@ -9,8 +9,6 @@ const DC_CUTOFF_HZ = 10;
 const ACTIVE_RANGE_DB = 20;
 /** The /f/ of one voice stays 38 dB below its vowel, and is the start of the word. */
 const ONSET_RANGE_DB = 40;
-/** The background noise of one voice reaches 36 dB below its vowel, and may be removed. */
-const AUDIBLE_RANGE_DB = 35;
 
 export interface LevelReading {
   /** RMS of the windows within 20 dB of the loudest, in dBFS. */
@@ -19,8 +17,6 @@ export interface LevelReading {
   readonly weightedLevelDb: number;
   /** The end of the first window within 40 dB of the loudest. */
   readonly onsetMs: number;
-  /** From the first to the last window within 35 dB of the loudest. */
-  readonly audibleMs: number;
   readonly peak: number;
 }
 
@@ -28,19 +24,33 @@ export function measureLevels(clip: Clip): LevelReading {
   const { sampleRate } = clip;
   const samples = removeDcOffset(clip);
   const powers = computeSlidingPowers(samples, sampleRate);
-  const minAudiblePower = findMaximum(powers) * 10 ** (-AUDIBLE_RANGE_DB / 10);
   const minOnsetPower = findMaximum(powers) * 10 ** (-ONSET_RANGE_DB / 10);
   const onsetIndex = powers.findIndex((power) => power >= minOnsetPower);
-  const firstIndex = powers.findIndex((power) => power >= minAudiblePower);
-  const lastIndex = powers.findLastIndex((power) => power >= minAudiblePower);
   const weightedSamples = applyKWeighting(samples, sampleRate);
   return {
     activeLevelDb: computeActiveLevelDb(powers),
     weightedLevelDb: computeActiveLevelDb(computeSlidingPowers(weightedSamples, sampleRate)),
     onsetMs: (onsetIndex / sampleRate) * 1000,
-    audibleMs: ((lastIndex - firstIndex) / sampleRate) * 1000,
     peak: findMaximum(clip.samples.map(Math.abs)),
   };
+}
+
+/** Returns the level of the loudest window that trimming removed, relative to the loudest one. */
+export function measureRemovedLevelDb(rawClip: Clip, trimmedClip: Clip): number {
+  // Gain does not move the peak, so the peak locates the trimmed clip within the raw one.
+  const startIndex = findPeakIndex(rawClip) - findPeakIndex(trimmedClip);
+  const samples = removeDcOffset(rawClip);
+  const removedSamples = samples
+    .slice()
+    .fill(0, startIndex, startIndex + trimmedClip.samples.length);
+  const findMaxPower = (values: Float32Array): number =>
+    findMaximum(computeSlidingPowers(values, rawClip.sampleRate));
+  return 10 * Math.log10(findMaxPower(removedSamples) / findMaxPower(samples));
+}
+
+function findPeakIndex({ samples }: Clip): number {
+  const amplitudes = samples.map(Math.abs);
+  return amplitudes.indexOf(findMaximum(amplitudes));
 }
 
 /** A one-pole high-pass. The offset of one voice is inaudible, but only 35 dB below its vowel. */

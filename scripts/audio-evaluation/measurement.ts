@@ -1,17 +1,24 @@
 import { computeContrastDb, extractFeatures } from '../../src/audio/contrast';
 import type { Clip } from '../../src/audio/clip';
+import { normalizeClip } from '../../src/audio/normalization';
 import { decodeWav } from '../../src/audio/wav';
 import type { RenderedPair } from './corpus';
-import { type LevelReading, measureLevels } from './level-meter';
+import { type LevelReading, measureLevels, measureRemovedLevelDb } from './level-meter';
 import { prepareWav } from './prepare-wav';
 import type { EvaluationVoice } from './voices';
 
 export const CONDITIONS = ['plain', 'perturbed', 'perturbed, raw'] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
-export interface WordMeasurement {
+interface WordVersions {
+  readonly raw: Clip;
+  readonly normalized: Clip;
+}
+
+interface WordMeasurement {
   readonly raw: LevelReading;
   readonly normalized: LevelReading;
+  readonly removedLevelDb: number;
 }
 
 export interface PairMeasurement {
@@ -35,15 +42,20 @@ export function measurePair(voice: EvaluationVoice, pair: RenderedPair): PairMea
       perturbed: measureContrastDb(wordA.normalized, perturbedWordB.normalized),
       'perturbed, raw': measureContrastDb(wordA.raw, perturbedWordB.raw),
     },
-    words: [
-      { raw: measureLevels(wordA.raw), normalized: measureLevels(wordA.normalized) },
-      { raw: measureLevels(wordB.raw), normalized: measureLevels(wordB.normalized) },
-    ],
+    words: [measureWord(wordA), measureWord(wordB)],
   };
 }
 
-function decodeVersions(bytes: Uint8Array): { raw: Clip; normalized: Clip } {
+function decodeVersions(bytes: Uint8Array): WordVersions {
   return { raw: decodeWav(bytes), normalized: decodeWav(prepareWav(bytes)) };
+}
+
+function measureWord({ raw, normalized }: WordVersions): WordMeasurement {
+  return {
+    raw: measureLevels(raw),
+    normalized: measureLevels(normalized),
+    removedLevelDb: measureRemovedLevelDb(raw, normalizeClip(raw)),
+  };
 }
 
 function measureContrastDb(clipA: Clip, clipB: Clip): number {

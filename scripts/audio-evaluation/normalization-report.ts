@@ -1,22 +1,20 @@
 import { round } from 'es-toolkit';
 
 import type { LevelReading } from './level-meter';
-import type { PairMeasurement, WordMeasurement } from './measurement';
+import type { PairMeasurement } from './measurement';
 import { computePercentile } from './percentile';
 
 const MAX_LOUDNESS_SPREAD_DB = 1;
 const MAX_ONSET_MS = 50;
-/** The fades shorten the reading slightly. A cut consonant would remove several times as much. */
-const MAX_LOST_MS = 10;
+/** The background noise of one voice reaches about this level, and is meant to be removed. */
+const MAX_REMOVED_LEVEL_DB = -35;
 
 /** Prints the level and timing of every word, and returns the targets that are missed. */
 export function reportNormalization(pairs: readonly PairMeasurement[]): string[] {
   const words = pairs.flatMap((pair) => pair.words);
   const raw = summarizeReadings(pairs, 'raw');
   const normalized = summarizeReadings(pairs, 'normalized');
-  const maxLostMs = Math.max(
-    ...words.map((word) => word.raw.audibleMs - word.normalized.audibleMs),
-  );
+  const removedLevelDb = Math.max(...words.map((word) => word.removedLevelDb));
 
   console.log(`\nNormalization, ${words.length} clips of all voices`);
   console.table(
@@ -27,12 +25,12 @@ export function reportNormalization(pairs: readonly PairMeasurement[]): string[]
       ]),
     ),
   );
-  console.log(`Longest audible sound removed from a word: ${maxLostMs.toFixed(1)} ms`);
+  console.log(`Loudest sound removed, relative to its word: ${removedLevelDb.toFixed(1)} dB`);
 
   const targets = {
     'loudness spread': normalized.loudnessSpreadDb <= MAX_LOUDNESS_SPREAD_DB,
     'onset delay': normalized.maxOnsetMs <= MAX_ONSET_MS,
-    'soft consonants': maxLostMs <= MAX_LOST_MS,
+    'soft consonants': removedLevelDb <= MAX_REMOVED_LEVEL_DB,
     clipping: normalized.maxPeak < 0.99,
   };
   return Object.entries(targets)
@@ -53,7 +51,7 @@ interface ReadingSummary {
 
 function summarizeReadings(
   pairs: readonly PairMeasurement[],
-  version: keyof WordMeasurement,
+  version: 'raw' | 'normalized',
 ): ReadingSummary {
   const listValues = (key: keyof LevelReading): number[] =>
     pairs.flatMap(({ words }) => words.map((word) => word[version][key]));
