@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit';
 
 import { rankBorders } from '../../src/domain/border-estimate';
 import { TRIALS_PER_ROUND } from '../../src/domain/round';

@@ -64,7 +64,7 @@ export function simulateStudy(
     voices: [US_VOICE],
     languageTag: learner.languageTag,
     now: new Date(START_TIME_MS),
-    isVoiceTipDismissed: false,
+    hasTakenVoicesStep: false,
   };
 
   while (records.length < roundCount) {
@@ -73,7 +73,7 @@ export function simulateStudy(
       throw new Error(`No round was planned: seed=${learner.seed}, step=${JSON.stringify(step)}`);
     }
     if (step.kind === 'voices') {
-      input = { ...input, isVoiceTipDismissed: true };
+      input = { ...input, hasTakenVoicesStep: true };
     } else if (step.kind === 'train') {
       input = { ...input, progress: recordTraining(input.progress, step.borderId) };
     } else {

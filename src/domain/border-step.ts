@@ -24,7 +24,7 @@ export type StudyStep =
 
 export interface PlanInput extends EstimateInput {
   readonly now: Date;
-  readonly isVoiceTipDismissed: boolean;
+  readonly hasTakenVoicesStep: boolean;
 }
 
 export interface PlanContext extends PlanInput {
@@ -64,7 +64,7 @@ export function planAdvancement(border: BorderEstimate, context: PlanContext): S
     return createRoundStep(border, 'ABX', 'abx');
   }
   const hasFewVoices = border.eligibleVoices.length < RECOMMENDED_VOICE_COUNT;
-  return hasFewVoices && !context.isVoiceTipDismissed ? { kind: 'voices' } : null;
+  return hasFewVoices && !context.hasTakenVoicesStep ? { kind: 'voices' } : null;
 }
 
 function planMaintenance(border: BorderEstimate, context: PlanContext): StudyStep {

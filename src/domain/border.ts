@@ -1,6 +1,7 @@
 import type { Accent } from './voice';
 
-export type Side = 'A' | 'B';
+export const SIDES = ['A', 'B'] as const;
+export type Side = (typeof SIDES)[number];
 
 export const BORDER_GROUPS = [
   'shortLong',

@@ -82,3 +82,11 @@ export function isTrialCorrect(trial: Pick<Trial, 'answer' | 'target'>): boolean
 export function isRoundExpired(round: Round, now: Date): boolean {
   return now.getTime() - Date.parse(round.startedAt) > ROUND_TIME_LIMIT_MS;
 }
+
+/** Returns the request for another round in the same mode on the same borders. */
+export function getRepeatRequest({ mode, borderId, trials }: Round): RoundRequest {
+  if (borderId !== null) return { mode, borderIds: [borderId] };
+  // Sorted, every second trial stands for one of the five pairs.
+  const trialBorderIds = trials.map((trial) => trial.borderId).sort();
+  return { mode, borderIds: trialBorderIds.filter((_, index) => index % 2 === 0) };
+}

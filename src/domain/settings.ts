@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit';
 
 export const MIN_SPEED = 0.8;
 export const MAX_SPEED = 1;
@@ -16,7 +16,10 @@ export interface Settings {
   readonly locale: string;
   readonly isOnboarded: boolean;
   readonly isAutoCompareEnabled: boolean;
-  readonly isVoiceTipDismissed: boolean;
+  /** Round Result has suggested more voices, which it does once. */
+  readonly hasSeenVoiceTip: boolean;
+  /** The learner has followed the planner's step to add voices. */
+  readonly hasTakenVoicesStep: boolean;
   readonly isBackupNoteDismissed: boolean;
 }
 
@@ -28,7 +31,8 @@ export const DEFAULT_SETTINGS: Settings = {
   locale: 'system',
   isOnboarded: false,
   isAutoCompareEnabled: false,
-  isVoiceTipDismissed: false,
+  hasSeenVoiceTip: false,
+  hasTakenVoicesStep: false,
   isBackupNoteDismissed: false,
 };
 
@@ -36,4 +40,9 @@ export const DEFAULT_SETTINGS: Settings = {
 export function normalizeSpeed(speed: number): number {
   const stepCount = Math.round(clamp(speed, MIN_SPEED, MAX_SPEED) / SPEED_STEP);
   return Number((stepCount * SPEED_STEP).toFixed(2));
+}
+
+export function parseReminderTime(reminderTime: string): { hour: number; minute: number } {
+  const [hour = 0, minute = 0] = reminderTime.split(':').map(Number);
+  return { hour, minute };
 }

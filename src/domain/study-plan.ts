@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit/array';
+import { maxBy, minBy } from 'es-toolkit';
 
 import { rankBorders } from './border-estimate';
 import type { BorderEstimate } from './border-estimate';

@@ -13,12 +13,12 @@ export function isForeground(): boolean {
   return isForegroundState(AppState.currentState);
 }
 
-export function subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
+export function subscribeToForeground(listener: () => void): Unsubscribe {
   let wasForeground = isForeground();
   const subscription = AppState.addEventListener('change', (state) => {
     if (isForegroundState(state) === wasForeground) return;
     wasForeground = !wasForeground;
-    listener(wasForeground);
+    listener();
   });
   return () => subscription.remove();
 }

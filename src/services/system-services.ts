@@ -33,7 +33,7 @@ export interface SystemSettings {
 export interface AppLifecycle {
   readonly isForeground: () => boolean;
   /** Calls listener on each change only. The iOS "inactive" state counts as background. */
-  readonly subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
   /** Keeps the screen on until the returned function is called. */
   readonly keepScreenAwake: () => () => void;
 }
@@ -48,6 +48,6 @@ export interface AccessibilitySettings {
   /** Returns the same object until a value changes. */
   readonly getState: () => AccessibilityState;
   readonly subscribe: (listener: () => void) => Unsubscribe;
-  /** Has the screen reader say text. Resolves once it has finished, and never rejects or hangs. */
+  /** Has the screen reader say text. Resolves once it has finished, or at once without one. */
   readonly announce: (text: string) => Promise<void>;
 }

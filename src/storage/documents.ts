@@ -25,7 +25,8 @@ const SettingsSchema = v.object({
   locale: v.optional(v.string(), DEFAULT_SETTINGS.locale),
   isOnboarded: v.optional(v.boolean(), DEFAULT_SETTINGS.isOnboarded),
   isAutoCompareEnabled: v.optional(v.boolean(), DEFAULT_SETTINGS.isAutoCompareEnabled),
-  isVoiceTipDismissed: v.optional(v.boolean(), DEFAULT_SETTINGS.isVoiceTipDismissed),
+  hasSeenVoiceTip: v.optional(v.boolean(), DEFAULT_SETTINGS.hasSeenVoiceTip),
+  hasTakenVoicesStep: v.optional(v.boolean(), DEFAULT_SETTINGS.hasTakenVoicesStep),
   isBackupNoteDismissed: v.optional(v.boolean(), DEFAULT_SETTINGS.isBackupNoteDismissed),
 });
 

@@ -24,41 +24,32 @@ export interface BorderScores {
   readonly hasOlderScores: boolean;
 }
 
-interface DayRange {
-  /** Exclusive. Null starts at the newest day. */
-  readonly beforeDate: string | null;
-  readonly limit: number;
-}
-
 /** Each query reads an index range, so its cost depends on its result, not on the history. */
 export interface History {
   readonly getRoundResult: (roundId: string) => Promise<RoundResult | null>;
   /** Newest first. */
-  readonly listDays: (range: DayRange) => Promise<DaySummary[]>;
+  readonly listDays: (limit: number) => Promise<DaySummary[]>;
   /** Newest first. */
   readonly listRoundsOfDay: (localDate: string) => Promise<RoundSummary[]>;
   /** Returns the latest limit scores. */
   readonly listBorderScores: (borderId: string, limit: number) => Promise<BorderScores>;
 }
 
-const MAX_LOCAL_DATE = '9999-12-31';
-
 export function createHistory({ read }: Connection): History {
   return {
     getRoundResult: (roundId) => read((database) => findRoundResult(database, roundId)),
-    listDays: (range) => read((database) => queryDays(database, range)),
+    listDays: (limit) => read((database) => queryDays(database, limit)),
     listRoundsOfDay: (localDate) => read((database) => queryRoundsOfDay(database, localDate)),
     listBorderScores: (borderId, limit) =>
       read((database) => queryBorderScores(database, borderId, limit)),
   };
 }
 
-function queryDays(database: Database, { beforeDate, limit }: DayRange): Promise<DaySummary[]> {
+function queryDays(database: Database, limit: number): Promise<DaySummary[]> {
   return database.query<DaySummary>(
     `SELECT local_date AS localDate, count(*) AS roundCount, sum(correct_count) AS correctCount
-     FROM finished_rounds WHERE local_date < ?
-     GROUP BY local_date ORDER BY local_date DESC LIMIT ?`,
-    [beforeDate ?? MAX_LOCAL_DATE, limit],
+     FROM finished_rounds GROUP BY local_date ORDER BY local_date DESC LIMIT ?`,
+    [limit],
   );
 }
 

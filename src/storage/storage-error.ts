@@ -29,6 +29,10 @@ export async function runWithStorageErrors<Result>(
   }
 }
 
+export function hasStorageErrorReason(error: unknown, reason: StorageErrorReason): boolean {
+  return error instanceof StorageError && error.reason === reason;
+}
+
 export function isCorruptionError(error: unknown): boolean {
   return CORRUPTION_PATTERN.test(String(error));
 }

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit';
 
 import { EMPTY_PROGRESS } from '../domain/progress';
 import type { Settings } from '../domain/settings';

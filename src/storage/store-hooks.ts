@@ -27,8 +27,17 @@ export function useBorderProgress(borderId: string): BorderProgress {
   return useStoredValue((reader) => reader.getBorderProgress(borderId));
 }
 
-export function useActiveRound(): Round | null {
-  return useStoredValue((reader) => reader.getActiveRound());
+/** While isSubscribed is false, a change causes no render. */
+export function useActiveRound(isSubscribed: boolean): Round | null {
+  const storage = useStorage();
+  return useSyncExternalStore(
+    isSubscribed ? storage.subscribe : subscribeToNothing,
+    storage.getActiveRound,
+  );
+}
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
 }
 
 /** Renders again only when select returns another value. */

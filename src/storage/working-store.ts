@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit';
 import { createStore } from 'tinybase/store';
 import type { Store, Table } from 'tinybase/store';
 

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit';
 
 import { catalog } from '../../src/content/catalog';
 import { getOppositeSide } from '../../src/domain/border';

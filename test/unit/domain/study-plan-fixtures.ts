@@ -27,7 +27,7 @@ export function createInput(overrides = {}) {
     voices: ['first', 'second', 'third'].map((id) => createVoice(id)),
     languageTag: 'en-US',
     now: NOW,
-    isVoiceTipDismissed: false,
+    hasTakenVoicesStep: false,
     ...overrides,
   };
 }

@@ -26,7 +26,7 @@ const voicesArbitrary = fc
 function followPlan(voices, correctCounts, now = NOW) {
   let progress = EMPTY_PROGRESS;
   const planStep = () =>
-    planNextStep(createInput({ progress, voices, now, isVoiceTipDismissed: true }));
+    planNextStep(createInput({ progress, voices, now, hasTakenVoicesStep: true }));
   return correctCounts.map((correctCount) => {
     const firstStep = planStep();
     if (firstStep.kind === 'train') progress = recordTraining(progress, firstStep.borderId);

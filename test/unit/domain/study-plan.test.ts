@@ -147,7 +147,7 @@ describe('planNextStep with green borders', () => {
   });
 
   it('does not suggest more voices a second time', () => {
-    const step = planStep({ progress: justPlayed, voices: twoVoices, isVoiceTipDismissed: true });
+    const step = planStep({ progress: justPlayed, voices: twoVoices, hasTakenVoicesStep: true });
     expect(step.kind).toBe('round');
   });
 

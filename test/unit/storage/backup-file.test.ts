@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit';
 
 import { MAX_BACKUP_SIZE_MB, readBackupFile } from '../../../src/storage/backup-file';
 import { createPickedFile, createRound } from './storage-environment';

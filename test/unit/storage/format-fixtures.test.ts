@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit';
 
 import { computeBorderScore } from '../../../src/domain/score';
 import { readBackupFile } from '../../../src/storage/backup-file';

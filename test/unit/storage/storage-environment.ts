@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit';
 
 import { catalog } from '../../../src/content/catalog';
 import { applyRound, EMPTY_PROGRESS } from '../../../src/domain/progress';
@@ -91,7 +91,7 @@ export async function exportAndRead(storage) {
 /** Returns every result that History can reach, in the order in which the rounds count. */
 export async function readAllResults({ history }) {
   const results = [];
-  for (const { localDate } of await history.listDays({ beforeDate: null, limit: 10_000 })) {
+  for (const { localDate } of await history.listDays(10_000)) {
     for (const { id } of await history.listRoundsOfDay(localDate)) {
       results.push(await history.getRoundResult(id));
     }

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { computeBorderScore } from '../../../src/domain/score';

@@ -1,0 +1,1 @@
+export { AddVoicesScreen as default } from '../../features/settings/add-voices-screen';

@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Border } from '../../domain/border';
+import { GROUP_TITLES } from '../../i18n/labels';
+import { NoVoiceNotice } from '../../ui/no-voice-notice';
+import { Screen } from '../../ui/screen';
+import { EqualColumns } from '../../ui/stack';
+import { BorderActions } from './border-actions';
+import { NewWordsCard } from './new-words-card';
+import { ScoreCard } from './score-card';
+import { SoundCard } from './sound-card';
+import { useBorderDetail } from './use-border-detail';
+import { VowelChart } from './vowel-chart';
+
+export function BorderScreen({ border }: { readonly border: Border }): ReactNode {
+  const { i18n } = useLingui();
+  const { hasEligibleVoice, hasNewWords, playKeyword } = useBorderDetail(border);
+  return (
+    <Screen bar="header" footer={<BorderActions border={border} isDisabled={!hasEligibleVoice} />}>
+      <Stack.Screen options={{ title: i18n._(GROUP_TITLES[border.group]) }} />
+      {!hasEligibleVoice && <NoVoiceNotice borderId={border.id} />}
+      <EqualColumns isLeftToRight>
+        <SoundCard border={border} side="A" isDisabled={!hasEligibleVoice} onPress={playKeyword} />
+        <SoundCard border={border} side="B" isDisabled={!hasEligibleVoice} onPress={playKeyword} />
+      </EqualColumns>
+      <ScoreCard border={border} />
+      {hasNewWords && hasEligibleVoice && <NewWordsCard borderId={border.id} />}
+      <VowelChart border={border} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { memo, useCallback, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import { TRIALS_PER_ROUND } from '../../domain/round';
+import { computePercentage } from '../../domain/score';
+import { useFormatters } from '../../i18n/formatters';
+import { useServices } from '../../services/services-context';
+import type { DaySummary } from '../../storage/history';
+import { LoadFailureNotice } from '../../ui/load-failure-notice';
+import { useHistoryQuery } from '../../ui/use-history-query';
+import { AccuracyRow } from './accuracy-row';
+import { HistoryList } from './history-list';
+
+const PAGE_SIZE = 30;
+
+export function DayList({ header }: { readonly header: ReactElement }): ReactNode {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const {
+    data: days,
+    hasFailed,
+    retry,
+  } = useHistoryQuery(useCallback((history) => history.listDays(limit), [limit]));
+  return (
+    <HistoryList
+      data={days}
+      keyExtractor={(day) => day.localDate}
+      renderItem={({ item }) => <DayRow {...item} />}
+      initialNumToRender={8}
+      windowSize={5}
+      onEndReached={() => days?.length === limit && setLimit(limit + PAGE_SIZE)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retry} /> : null}
+    />
+  );
+}
+
+const DayRow = memo(function DayRow({
+  localDate,
+  roundCount,
+  correctCount,
+}: DaySummary): ReactNode {
+  const { t } = useLingui();
+  const { clock } = useServices();
+  const { formatWeekdayAndDate, formatPercentage } = useFormatters();
+  const title = localDate === clock.getLocalDate() ? t`Today` : formatWeekdayAndDate(localDate);
+  const subtitle = t`${plural(roundCount, { one: '# round', other: '# rounds' })}`;
+  const accuracy = computePercentage(correctCount, roundCount * TRIALS_PER_ROUND);
+  const percentage = formatPercentage(accuracy);
+  return (
+    <AccuracyRow
+      title={title}
+      subtitle={subtitle}
+      accuracy={accuracy}
+      accuracyText={percentage}
+      accessibilityLabel={`${title}, ${subtitle}, ${t`${percentage} correct`}`}
+      onPress={() => router.navigate(`/day/${localDate}`)}
+    />
+  );
+});

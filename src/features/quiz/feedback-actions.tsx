@@ -1,0 +1,54 @@
+import { useLingui } from '@lingui/react/macro';
+import Ear from 'lucide-react-native/icons/ear';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { findComparableTrial } from '../../domain/round-state';
+import type { RoundState } from '../../domain/round-state';
+import { getTargetText } from '../../domain/trial-words';
+import { useAccessibilityState } from '../../services/services-context';
+import { Button } from '../../ui/button';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
+import { EqualColumns } from '../../ui/stack';
+import { BUTTON_HEIGHT } from '../../ui/theme';
+
+interface FeedbackActionsProps {
+  readonly state: RoundState;
+  readonly onCompare: () => void;
+  readonly onAdvance: () => void;
+}
+
+/** Compare and Next, in a slot that keeps its height while it is empty. */
+export function FeedbackActions({ state, onCompare, onAdvance }: FeedbackActionsProps): ReactNode {
+  const { t } = useLingui();
+  const { isScreenReaderEnabled } = useAccessibilityState();
+  const { isLargeText } = useLayoutMetrics();
+  const comparableTrial = findComparableTrial(state);
+  const isFeedback = state.phase === 'feedback';
+  const hasAdvanceButton = state.isComparing || (isFeedback && isScreenReaderEnabled);
+  const word = comparableTrial ? getTargetText(comparableTrial) : '';
+
+  return (
+    <View style={{ minHeight: BUTTON_HEIGHT * (isLargeText ? 2.5 : 1) }}>
+      <EqualColumns>
+        {comparableTrial && (
+          <Button
+            icon={hasAdvanceButton ? undefined : Ear}
+            label={state.isComparing ? t`Play again` : t`Compare the two`}
+            subtitle={isFeedback || state.isComparing ? undefined : t`The last word was “${word}”`}
+            isCompact
+            onPress={onCompare}
+          />
+        )}
+        {hasAdvanceButton && (
+          <Button
+            variant="filled"
+            label={state.isComparing ? t`Continue` : t`Next`}
+            isCompact
+            onPress={onAdvance}
+          />
+        )}
+      </EqualColumns>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayoutMetrics } from './layout-metrics';
+import { MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
+
+interface ScreenProps {
+  /** The navigator's bar on this screen, which already covers one safe-area inset. */
+  readonly bar: 'header' | 'tabs' | 'none';
+  /** The main actions, pinned within thumb reach. With large text they scroll instead. */
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+interface Heights {
+  viewport: number;
+  content: number;
+}
+
+/** Returns the style that centers content in a column of readable width. */
+export function useContentStyle(): ViewStyle {
+  const { screenPadding } = useLayoutMetrics();
+  return { ...styles.content, paddingHorizontal: screenPadding };
+}
+
+/** The background and safe area of a screen that brings its own scrolling list. */
+export function ScreenFrame({ bar, children }: Omit<ScreenProps, 'footer'>): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = {
+    flex: 1,
+    backgroundColor: colors.background,
+    paddingTop: bar === 'header' ? 0 : insets.top,
+    paddingBottom: bar === 'tabs' ? 0 : insets.bottom,
+  };
+  return <View style={frame}>{children}</View>;
+}
+
+export function Screen({ bar, footer, children }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const contentStyle = useContentStyle();
+  const { isOverflowing, measure } = useOverflow();
+  const { isLargeText } = useLayoutMetrics();
+  return (
+    <ScreenFrame bar={bar}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[contentStyle, styles.body]}
+        onLayout={({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height })}
+        onContentSizeChange={(_, height) => measure({ content: height })}
+      >
+        {children}
+        {footer && isLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
+      </ScrollView>
+      {footer && !isLargeText && (
+        <View
+          style={{ borderTopWidth: 1, borderColor: isOverflowing ? colors.divider : 'transparent' }}
+        >
+          <View style={[contentStyle, styles.pinnedFooter]}>{footer}</View>
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+/** Tells whether content scrolls under the footer, which then needs an edge. */
+function useOverflow(): { isOverflowing: boolean; measure: (heights: Partial<Heights>) => void } {
+  const heightsRef = useRef<Heights>({ viewport: Infinity, content: 0 });
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const measure = (heights: Partial<Heights>): void => {
+    const { viewport, content } = Object.assign(heightsRef.current, heights);
+    setIsOverflowing(content > viewport + SPACING.md);
+  };
+  return { isOverflowing, measure };
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  body: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  pinnedFooter: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  scrollingFooter: { gap: SPACING.sm, marginTop: 'auto' },
+});

@@ -1,0 +1,28 @@
+import type { AudioPlayer } from '../../src/services/audio-player';
+import type { PlaybackEnd, PlaybackOptions, Utterance } from '../../src/services/speech-engine';
+import type { FakeLoudspeaker, SoundFault } from './fake-loudspeaker';
+import type { MemoryFileStore } from './memory-file-store';
+
+export class FakeAudioPlayer implements AudioPlayer {
+  getFault: (utterance: Utterance) => SoundFault | null = () => null;
+  routeHoldCount = 0;
+
+  constructor(
+    private readonly fileStore: MemoryFileStore,
+    private readonly loudspeaker: FakeLoudspeaker,
+  ) {}
+
+  play(fileUri: string, options: PlaybackOptions): Promise<PlaybackEnd> {
+    const utterance = this.fileStore.files.get(fileUri)?.utterance;
+    if (!utterance) return Promise.reject(new Error(`No such clip: fileUri=${fileUri}`));
+    const sound = { ...utterance, source: 'clip' } as const;
+    return this.loudspeaker.play(sound, options, this.getFault(utterance));
+  }
+
+  holdRoute(): () => void {
+    this.routeHoldCount += 1;
+    return () => {
+      this.routeHoldCount -= 1;
+    };
+  }
+}
