@@ -7,6 +7,7 @@ export const MARKER_SIZE = 36;
 const MARGIN = MARKER_SIZE / 2 + 2;
 // The front edge of the quadrilateral slants: open front vowels are further back.
 const FRONT_EDGE_SLANT = 0.36;
+const MARKER_SPACING = MARKER_SIZE + 2;
 const LANDMARK_CLEARANCE = 30;
 const ARROWHEAD_LENGTH = 8;
 const ARROWHEAD_ANGLE = Math.PI / 6;
@@ -30,15 +31,20 @@ function getDistance(from: Point, to: Point): number {
 
 /** Returns both tongue paths, moved apart where their markers would overlap. */
 export function layOutPaths(border: Border, width: number): Record<Side, [Point, ...Point[]]> {
-  const startA = toPoint(border.sounds.A.tonguePath[0], width);
-  const startB = toPoint(border.sounds.B.tonguePath[0], width);
-  const overlap = Math.max(0, MARKER_SIZE + 2 - getDistance(startA, startB));
-  const angle = Math.atan2(startB.y - startA.y, startB.x - startA.x);
+  const [startA, glideA] = border.sounds.A.tonguePath;
+  const [startB, glideB] = border.sounds.B.tonguePath;
+  const offset = subtractPoints(toPoint(startB, width), toPoint(startA, width));
+  const isOverlapping = Math.hypot(offset.x, offset.y) < MARKER_SPACING;
+  // Two glides that part ways move toward their own targets, so that the arrows do not cross.
+  const glideOffsetX = glideA && glideB ? glideB.backness - glideA.backness : 0;
+  const angle = glideOffsetX === 0 ? Math.atan2(offset.y, offset.x) : Math.atan2(0, glideOffsetX);
+  const separation = offset.x * Math.cos(angle) + offset.y * Math.sin(angle);
+  const overlap = isOverlapping ? MARKER_SPACING - separation : 0;
 
-  const layOutPath = (side: Side, offset: number): [Point, ...Point[]] => {
+  const layOutPath = (side: Side, shift: number): [Point, ...Point[]] => {
     const [start, ...glide] = border.sounds[side].tonguePath;
     const toShiftedPoint = (position: TonguePosition): Point =>
-      movePoint(toPoint(position, width), angle, offset);
+      movePoint(toPoint(position, width), angle, shift);
     return [toShiftedPoint(start), ...glide.map(toShiftedPoint)];
   };
   return { A: layOutPath('A', -overlap / 2), B: layOutPath('B', overlap / 2) };
@@ -91,6 +97,10 @@ export function createArrowPath(points: readonly Point[]): string | null {
     movePoint(tip, backAngle + ARROWHEAD_ANGLE, ARROWHEAD_LENGTH),
   ];
   return `${toPathData(points)} ${toPathData(arrowhead)}`;
+}
+
+function subtractPoints(left: Point, right: Point): Point {
+  return { x: left.x - right.x, y: left.y - right.y };
 }
 
 function movePoint({ x, y }: Point, angle: number, distance: number): Point {
