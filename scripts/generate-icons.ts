@@ -1,8 +1,7 @@
 // Draws the app icons and splash images into assets/. Needs chromium on PATH.
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-import { chromium } from 'playwright-core';
+import { launchChromium } from './launch-chromium';
 
 interface Palette {
   readonly sideA: string;
@@ -75,8 +74,7 @@ function createPage({ scale, mark, background = 'transparent' }: IconImage): str
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     for (const image of IMAGES) {
       const page = await browser.newPage({

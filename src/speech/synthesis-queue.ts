@@ -10,7 +10,8 @@ export interface SynthesisJob {
 
 /** Runs one task at a time, because concurrent requests lose files on both platforms. */
 export class SynthesisQueue {
-  private readonly queue = new PQueue({ concurrency: 1 });
+  // Without throwOnTimeout, p-queue resolves a task that rejects with p-timeout's TimeoutError.
+  private readonly queue = new PQueue({ concurrency: 1, throwOnTimeout: true });
   private runningBackgroundTask: { key: string; controller: AbortController } | null = null;
 
   /** A foreground task interrupts a background task with another key, which runs again later. */
