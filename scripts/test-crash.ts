@@ -4,12 +4,11 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { build } from 'esbuild';
-
 import { MAIN_DATABASE_NAME } from '../src/storage/database-files';
+import { bundleChildScript } from './child-script';
 import { findDamage } from './crash-test/verifier';
 
 /** Each kill verifies its whole database, so several short histories keep the run fast. */
@@ -18,12 +17,10 @@ const KILLS_PER_DATABASE = 10;
 /** A kill follows a random round by a random delay, so a slow disk does not reduce the coverage. */
 const MAX_ROUNDS_BEFORE_KILL = 10;
 const MAX_KILL_DELAY_MS = 40;
-/** Inside the project, so that the bundle resolves better-sqlite3. */
-const WRITER_BUNDLE_PATH = resolve('build/crash-test/writer.cjs');
 
 /** Returns the number of stored rounds that the writer last acknowledged. */
-async function runWriterUntilKilled(directory: string): Promise<number> {
-  const writer = spawn(process.execPath, [WRITER_BUNDLE_PATH], {
+async function runWriterUntilKilled(bundlePath: string, directory: string): Promise<number> {
+  const writer = spawn(process.execPath, [bundlePath], {
     cwd: directory,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -42,13 +39,7 @@ async function runWriterUntilKilled(directory: string): Promise<number> {
 }
 
 async function runCrashTest(): Promise<void> {
-  await build({
-    entryPoints: ['scripts/crash-test/writer.ts'],
-    outfile: WRITER_BUNDLE_PATH,
-    bundle: true,
-    platform: 'node',
-    external: ['better-sqlite3'],
-  });
+  const bundlePath = await bundleChildScript('scripts/crash-test/writer.ts');
 
   let totalAcknowledgedCount = 0;
   let journalCount = 0;
@@ -57,7 +48,7 @@ async function runCrashTest(): Promise<void> {
     const directory = mkdtempSync(join(tmpdir(), 'crash-test-'));
     let acknowledgedCount = 0;
     for (let killIndex = 0; killIndex < KILLS_PER_DATABASE; killIndex += 1) {
-      acknowledgedCount = await runWriterUntilKilled(directory);
+      acknowledgedCount = await runWriterUntilKilled(bundlePath, directory);
       if (existsSync(join(directory, `${MAIN_DATABASE_NAME}-journal`))) journalCount += 1;
       const { lostRoundCount, tornRoundCount } = await findDamage(directory, acknowledgedCount);
       damagedRoundCount += lostRoundCount + tornRoundCount;

@@ -1,13 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { cpus, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { range } from 'es-toolkit';
-import { build } from 'esbuild';
 import { WaveFile } from 'wavefile';
 
 import { catalog } from '../../src/content/catalog';
+import { bundleChildScript, runJitless } from '../child-script';
 import { computePercentile } from './percentile';
 import { renderWord } from './voices';
 
@@ -26,13 +25,7 @@ interface RoundTiming {
 export async function reportTiming(): Promise<void> {
   const directory = await mkdtemp(join(tmpdir(), 'evaluate-audio-'));
   try {
-    const bundlePath = join(directory, 'time-round.js');
-    await build({
-      entryPoints: [join(__dirname, 'time-round.ts')],
-      outfile: bundlePath,
-      bundle: true,
-      platform: 'node',
-    });
+    const bundlePath = await bundleChildScript(join(__dirname, 'time-round.ts'));
     const rows = [];
     for (const borderId of BORDER_IDS) {
       for (const sampleRate of SAMPLE_RATES) {
@@ -69,13 +62,7 @@ async function writeCoreWords(
 }
 
 function measureMedianTiming(bundlePath: string, paths: readonly string[]): RoundTiming {
-  const timings = range(RUN_COUNT).map(() => {
-    const output = execFileSync(process.execPath, ['--jitless', bundlePath, ...paths], {
-      encoding: 'utf8',
-      stdio: 'pipe',
-    });
-    return JSON.parse(output) as RoundTiming;
-  });
+  const timings = range(RUN_COUNT).map(() => runJitless(bundlePath, paths) as RoundTiming);
   const computeMedian = (key: keyof RoundTiming): number => {
     const values = timings.map((timing) => timing[key]);
     return Math.round(computePercentile(values, 0.5));
