@@ -8,21 +8,19 @@ import { systemClock } from '../src/platform/system-clock';
 import type { Services } from '../src/services/services';
 import type { SpeechEngine } from '../src/services/speech-engine';
 import type { FakeDevice } from '../test/fakes/fake-device';
+import { loadHost } from './load-host';
 
 // A browser without voices never answers.
 const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 1000 : 5000;
 
 /** Returns the host's own services where it has them, and those of device elsewhere. */
 export async function createDevServices(device: FakeDevice): Promise<Services> {
-  const [hostSpeechEngine, hostServices] = await Promise.all([
-    findHostSpeechEngine(),
-    Platform.OS === 'web'
-      ? import('./browser/browser-services').then((module) => module.createBrowserServices(device))
-      : import('./expo-go-services').then((module) => module.createExpoGoServices()),
-  ]);
+  const [hostSpeechEngine, host] = await Promise.all([findHostSpeechEngine(), loadHost()]);
   return {
     ...device,
-    ...hostServices,
+    ...host.interfaceServices,
+    ...host.systemServices,
+    databaseProvider: await host.createPersistentDatabaseProvider(),
     speechEngine: hostSpeechEngine ?? device.speechEngine,
     appLifecycle: createAppLifecycle(),
     clock: systemClock,

@@ -26,6 +26,7 @@ export function BrowserDialog({ dialogs }: { readonly dialogs: FakeDialogs }): R
               <Pressable
                 key={label}
                 accessibilityRole="button"
+                accessibilityLabel={label}
                 onPress={() => dialog.respond(isConfirmed)}
                 style={[styles.action, { backgroundColor: colors.neutralTint }]}
               >

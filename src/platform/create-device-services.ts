@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { Switch } from 'react-native';
 
 import type { Services } from '../services/services';
 import { createAccessibilitySettings } from './accessibility-settings';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     accessibilitySettings: createAccessibilitySettings(),
     clock: systemClock,
     random: Math.random,
+    Switch,
     TimePicker,
     // Defers the evaluation of echarts and Skia until a chart first shows.
     Chart: lazy(() => import('./skia-chart')),

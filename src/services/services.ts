@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { SwitchProps } from 'react-native';
 
 import type { RandomSource } from '../domain/random';
 import type { AudioPlayer } from './audio-player';
@@ -32,6 +33,7 @@ export interface Services {
   readonly accessibilitySettings: AccessibilitySettings;
   readonly clock: Clock;
   readonly random: RandomSource;
+  readonly Switch: ComponentType<SwitchProps>;
   readonly TimePicker: ComponentType<TimePickerProps>;
   /** Loaded with React.lazy, so it renders inside a Suspense boundary. */
   readonly Chart: ComponentType<ChartProps>;

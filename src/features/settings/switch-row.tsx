@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { useServices } from '../../services/services-context';
 import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/stack';
 import { LIGHT_COLORS, useTheme } from '../../ui/theme';
@@ -21,6 +22,7 @@ export function SwitchRow({
   ...row
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  const { Switch } = useServices();
   return (
     <Row gap="md">
       <Pressable
