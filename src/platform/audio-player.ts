@@ -99,8 +99,8 @@ export function createAudioPlayer(subscribeToRouteLoss?: SubscribeToRouteLoss): 
 
       silenceRestarters.add(restartSilence);
       void setAudioMode().then(restartSilence);
-      const unsubscribe = subscribeToForeground((isNowForeground) =>
-        isNowForeground ? restartSilence() : stopSilence(),
+      const unsubscribe = subscribeToForeground(() =>
+        isForeground() ? restartSilence() : stopSilence(),
       );
       return () => {
         silenceRestarters.delete(restartSilence);
