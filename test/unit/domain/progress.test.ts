@@ -23,6 +23,13 @@ it('numbers the rounds in order', () => {
   expect(applyRounds([5, 5, 5]).result.sequenceNumber).toBe(3);
 });
 
+it('records the latest round in which a pair was heard', () => {
+  expect(applyRounds([5, 5]).progress.pairs['kit-fleece:ship-sheep']).toEqual({
+    lastHeardAt: '2026-03-10T12:00:00.000Z',
+    lastSequenceNumber: 2,
+  });
+});
+
 it('keeps only the last 40 answers', () => {
   expect(getKitFleece(applyRounds([0, 10, 10, 10, 10])).recentAnswers).toHaveLength(40);
 });
