@@ -1,17 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createSampleRound } from '../fakes/sample-history';
-import { finishRound, pressButton } from '../support/learner-actions';
-import { createPhone, launchApp, seedPhone } from '../support/render-app';
+import { finishRound } from '../support/learner-actions';
+import { launchOnNewPhone } from '../support/render-app';
+import { createRounds, QUIZ_URL } from '../support/round-fixtures';
 
 beforeEach(async () => {
-  const phone = createPhone();
-  await seedPhone(phone, {
-    rounds: [createSampleRound({ borderId: 'kit-fleece', correctCount: 5 })],
-  });
-  await launchApp(phone);
-  await pressButton(/^ship or sheep/);
-  await pressButton(/^Quiz AB,/);
+  const phone = await launchOnNewPhone(QUIZ_URL, { rounds: createRounds(5) });
   await finishRound(phone, 3);
 });
 

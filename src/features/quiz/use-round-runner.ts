@@ -10,7 +10,11 @@ import type { RoundState } from '../../domain/round-state';
 import { getTargetText } from '../../domain/trial-words';
 import { useRoundServices } from '../../round/round-hooks';
 import { RoundRunner } from '../../round/round-runner';
-import { useIsForeground, useServices } from '../../services/services-context';
+import {
+  useAccessibilityState,
+  useIsForeground,
+  useServices,
+} from '../../services/services-context';
 import { getResultHref } from '../../ui/routes';
 import { useShowToast } from '../../ui/toast';
 import { useKeepScreenAwake } from '../../ui/use-keep-screen-awake';
@@ -25,6 +29,7 @@ interface RunningRound {
 export function useRoundRunner(round: Round): RunningRound {
   const { t } = useLingui();
   const { dialogs } = useServices();
+  const { isScreenReaderEnabled } = useAccessibilityState();
   const runner = useNewRunner(round);
   const state = useSyncExternalStore(runner.state.subscribe, runner.state.getValue);
   const outcome = useSyncExternalStore(runner.outcome.subscribe, runner.outcome.getValue);
@@ -32,11 +37,12 @@ export function useRoundRunner(round: Round): RunningRound {
   const isActive = useIsForeground() && !isConfirmingQuit;
 
   useKeepScreenAwake(outcome === null);
+  // isScreenReaderEnabled selects the feedback timer or the Next button, so a change resumes again.
   useEffect(() => {
     if (!isActive) return;
     runner.resume();
     return () => runner.pause();
-  }, [runner, isActive]);
+  }, [runner, isActive, isScreenReaderEnabled]);
 
   useEffect(() => {
     if (outcome === 'finished') router.replace(getResultHref(round.id));
