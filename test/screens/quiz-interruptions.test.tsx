@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { FakeAccessibilitySettings } from '../fakes/fake-system-services';
 import { AARON } from '../fakes/sample-voices';
 import {
@@ -70,7 +72,7 @@ describe('quitting', () => {
     expect(queryButton(/^Resume your round/)).toBeNull();
   });
 
-  it('releases the screen lock and the audio route', async () => {
+  it('releases the wake lock and the audio route', async () => {
     const getHoldCounts = () => [
       phone.appLifecycle.keepAwakeCount,
       phone.audioPlayer.routeHoldCount,
@@ -152,6 +154,10 @@ describe('a call or unplugged headphones', () => {
     expect(getHeader('Paused')).toBeOnTheScreen();
   });
 
+  it('lets the screen turn off', () => {
+    expect(phone.appLifecycle.keepAwakeCount).toBe(0);
+  });
+
   it('replays the question once on Resume', async () => {
     await pressButton('Resume');
     await advanceTime(3000);
@@ -168,6 +174,15 @@ it('resumes at the next question after the process has ended', async () => {
 
   expect(getQuestionLabel()).toBe('Question 3 of 10');
   expect(getPlayedWords(phone)).toEqual(['rich']);
+});
+
+it('holds the round while a link covers it with another screen', async () => {
+  await pressButton('seat');
+
+  await performAction(() => router.navigate('/settings'));
+  await waitForNextTrial();
+
+  expect(getPlayedWords(phone)).toEqual([]);
 });
 
 describe('30-minute limit', () => {

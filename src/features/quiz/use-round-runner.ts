@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
@@ -34,9 +34,11 @@ export function useRoundRunner(round: Round): RunningRound {
   const state = useSyncExternalStore(runner.state.subscribe, runner.state.getValue);
   const outcome = useSyncExternalStore(runner.outcome.subscribe, runner.outcome.getValue);
   const [isConfirmingQuit, setIsConfirmingQuit] = useState(false);
-  const isActive = useIsForeground() && !isConfirmingQuit;
+  const isForeground = useIsForeground();
+  const isFocused = useIsFocused();
+  const isActive = isForeground && isFocused && !isConfirmingQuit;
 
-  useKeepScreenAwake(outcome === null);
+  useKeepScreenAwake(outcome === null && !state.isPaused && state.phase !== 'audioFailed');
   // isScreenReaderEnabled selects the feedback timer or the Next button, so a change resumes again.
   useEffect(() => {
     if (!isActive) return;
