@@ -5,7 +5,8 @@ export interface AudioPlayer {
   play(fileUri: string, options: PlaybackOptions): Promise<PlaybackEnd>;
   /**
    * Loops the silent WAV file at silenceUri, so that idle Bluetooth headphones do not drop the
-   * start of a word. Returns the function that releases the route.
+   * start of a word. Calls onInterruption for a call or unplugged headphones, also between words.
+   * Returns the function that releases the route.
    */
-  holdRoute(silenceUri: string): () => void;
+  holdRoute(silenceUri: string, onInterruption: () => void): () => void;
 }

@@ -33,7 +33,7 @@ export function useStopPlaybackOnBlur(): void {
 /** Keeps the audio route open while the screen is in front. */
 export function useOpenAudioRoute(): void {
   const { audioPlayer } = useServices();
-  const { clipCache } = useSpeech();
+  const { clipCache, player } = useSpeech();
   const isForeground = useIsForeground();
 
   useFocusEffect(
@@ -41,10 +41,10 @@ export function useOpenAudioRoute(): void {
       if (!isForeground) return;
       const pendingRelease = clipCache
         .prepareSilence()
-        .then((silenceUri) => audioPlayer.holdRoute(silenceUri))
+        .then((silenceUri) => audioPlayer.holdRoute(silenceUri, () => player.reportInterruption()))
         // Words still play without a held route.
         .catch(console.warn);
       return () => void pendingRelease.then((releaseRoute) => releaseRoute?.());
-    }, [audioPlayer, clipCache, isForeground]),
+    }, [audioPlayer, clipCache, player, isForeground]),
   );
 }

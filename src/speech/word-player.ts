@@ -25,6 +25,8 @@ export type PlaylistEnd = PlaybackEnd | 'stopped' | 'failed';
 /** The only producer of sound in the app. A new playlist stops the current one. */
 export class WordPlayer {
   readonly playingKey = new Observable<string | null>(null);
+  /** Changes at each call or loss of headphones that the open audio route reports. */
+  readonly interruptionCount = new Observable(0);
   private controller = new AbortController();
 
   constructor(
@@ -54,6 +56,11 @@ export class WordPlayer {
     this.controller.abort();
     this.controller = new AbortController();
     this.playingKey.setValue(null);
+  }
+
+  reportInterruption(): void {
+    this.stopPlayback();
+    this.interruptionCount.setValue(this.interruptionCount.getValue() + 1);
   }
 
   private async playWord(

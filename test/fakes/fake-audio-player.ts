@@ -5,7 +5,7 @@ import type { MemoryFileStore } from './memory-file-store';
 
 export class FakeAudioPlayer implements AudioPlayer {
   getFault: (utterance: Utterance) => SoundFault | null = () => null;
-  routeHoldCount = 0;
+  private readonly routeListeners = new Set<{ onInterruption: () => void }>();
 
   constructor(
     private readonly fileStore: MemoryFileStore,
@@ -19,10 +19,18 @@ export class FakeAudioPlayer implements AudioPlayer {
     return this.loudspeaker.play(sound, options, this.getFault(utterance));
   }
 
-  holdRoute(): () => void {
-    this.routeHoldCount += 1;
-    return () => {
-      this.routeHoldCount -= 1;
-    };
+  get routeHoldCount(): number {
+    return this.routeListeners.size;
+  }
+
+  holdRoute(_silenceUri: string, onInterruption: () => void): () => void {
+    const listener = { onInterruption };
+    this.routeListeners.add(listener);
+    return () => this.routeListeners.delete(listener);
+  }
+
+  /** Reports a call or unplugged headphones while no word sounds. */
+  interruptRoute(): void {
+    for (const { onInterruption } of this.routeListeners) onInterruption();
   }
 }

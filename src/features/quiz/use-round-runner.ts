@@ -30,6 +30,7 @@ export function useRoundRunner(round: Round): RunningRound {
   const { t } = useLingui();
   const { dialogs } = useServices();
   const { isScreenReaderEnabled } = useAccessibilityState();
+  const { interruptionCount } = useRoundServices().speech.player;
   const runner = useNewRunner(round);
   const state = useSyncExternalStore(runner.state.subscribe, runner.state.getValue);
   const outcome = useSyncExternalStore(runner.outcome.subscribe, runner.outcome.getValue);
@@ -45,6 +46,8 @@ export function useRoundRunner(round: Round): RunningRound {
     runner.resume();
     return () => runner.pause();
   }, [runner, isActive, isScreenReaderEnabled]);
+
+  useEffect(() => interruptionCount.subscribe(() => runner.pause()), [interruptionCount, runner]);
 
   useEffect(() => {
     if (outcome === 'finished') router.replace(getResultHref(round.id));
