@@ -25,7 +25,10 @@ module.exports = defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\./locales/'] }],
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['^\\./locales/', '/locale-data/'] },
+      ],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },

@@ -24,8 +24,8 @@ function listTokens(message: CompiledMessage | string): Token[] {
 }
 
 function getPluralForms([, type, options]: Token): Record<string, CompiledMessage> {
-  if (type !== 'plural' || typeof options !== 'object') return {};
-  const forms = Object.entries(options).filter(([name]) => name !== 'offset');
+  if (type !== 'plural') return {};
+  const forms = Object.entries(options as object).filter(([name]) => name !== 'offset');
   return Object.fromEntries(forms) as Record<string, CompiledMessage>;
 }
 

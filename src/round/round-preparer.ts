@@ -15,8 +15,8 @@ import type { RoundDependencies } from './round-dependencies';
 import { TrialPreparer } from './trial-preparer';
 
 const MIN_PASSING_PAIR_COUNT = 3;
-// The length of a screen transition, with which the background work must not compete.
-const PREFETCH_DELAY_MS = 300;
+// Lets the screen that asks for the prefetch draw its first frames.
+const PREFETCH_DELAY_MS = 100;
 
 interface VoiceChoice {
   readonly voice: Voice;
