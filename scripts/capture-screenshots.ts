@@ -1,4 +1,4 @@
-// Usage: capture-screenshots.ts [filter] [--readme] [--url <running dev server>]
+// Usage: capture-screenshots.ts [filter] [--readme]
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -68,11 +68,11 @@ function reportFaults(captures: readonly Capture[]): void {
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { readme: { type: 'boolean' }, url: { type: 'string' } },
+    options: { readme: { type: 'boolean' } },
   });
   const filter = new RegExp(positionals[0] ?? '');
   const browser = await launchChromium();
-  const server = values.url ? { url: values.url, stop: undefined } : await startDevServer();
+  const server = await startDevServer();
   try {
     reportFaults(
       await (values.readme
@@ -80,7 +80,7 @@ async function main(): Promise<void> {
         : captureAllSets(browser, server.url, filter)),
     );
   } finally {
-    await Promise.all([browser.close(), server.stop?.()]);
+    await Promise.all([browser.close(), server.stop()]);
   }
 }
 

@@ -42,7 +42,7 @@ export function BrowserDialog({ dialogs }: { readonly dialogs: FakeDialogs }): R
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#0008' },
-  dialog: { width: 300, gap: SPACING.sm, padding: SPACING.xl, borderRadius: RADIUS.button },
+  dialog: { width: 288, gap: SPACING.sm, padding: SPACING.xl, borderRadius: RADIUS.button },
   title: { fontFamily: 'Inter_600SemiBold', fontSize: 17 },
   message: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 21 },
   actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },

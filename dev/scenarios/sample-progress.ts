@@ -28,7 +28,7 @@ export function createMixedScoreRounds(): CompletedRound[] {
   return createRounds({
     'dress-trap': [6, 8, 9, 8, 8],
     'strut-trap': [5, 7, 6, 8],
-    'strut-lot': [6, 4, 5, 5],
+    'strut-lot': [5, 4, 5, 5],
     'foot-goose': [5, 7],
     'dress-face': [8, 9, 10],
     'kit-dress': [6, 7, 9, 9],

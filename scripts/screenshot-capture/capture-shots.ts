@@ -34,9 +34,8 @@ async function captureLaunch(page: ScenarioPage, shots: readonly Shot[]): Promis
     const { scenarioName: name, language, fontScale } = shot;
     try {
       await page.setDisplay(shot.display);
-      await page.page.emulateMedia({ colorScheme: shot.colorScheme });
+      await page.setColorScheme(shot.colorScheme);
       if (shot === shots[0]) await page.openScenario({ name, language, fontScale });
-      else await page.waitUntilIdle();
       const capture = await captureScreen(page, shot);
       if (capture) captures.push(capture);
     } catch (error) {

@@ -19,7 +19,9 @@ export async function writeContactSheets(
   const page = await browser.newPage({ viewport: { width: MAX_SHEET_WIDTH, height: 100 } });
   const sets = groupBy(captures, ({ shot }) => shot.setName);
   for (const [setName, setCaptures] of Object.entries(sets)) {
-    const sheets = chunk(setCaptures, MAX_COLUMN_COUNT * ROW_COUNT);
+    // Images of one element are small, so they share a sheet.
+    const isCropped = setCaptures.some(({ shot }) => shot.selector);
+    const sheets = isCropped ? [setCaptures] : chunk(setCaptures, MAX_COLUMN_COUNT * ROW_COUNT);
     for (const [index, sheetCaptures] of sheets.entries()) {
       await page.setContent(renderSheet(sheetCaptures));
       const path = join(outputDirectory, `${setName}-${index + 1}.png`);
@@ -31,7 +33,9 @@ export async function writeContactSheets(
 
 function renderSheet(captures: readonly Capture[]): string {
   const columnCount =
-    captures.length <= MAX_COLUMN_COUNT ? captures.length : Math.ceil(captures.length / ROW_COUNT);
+    captures.length <= MAX_COLUMN_COUNT
+      ? captures.length
+      : Math.min(MAX_COLUMN_COUNT, Math.ceil(captures.length / ROW_COUNT));
   const figures = captures.map(
     ({ shot, image, faults }) => `
       <figure class="${faults.length > 0 ? 'failed' : ''}">

@@ -16,6 +16,7 @@ const ACTION_TIMEOUT_MS = 15_000;
 export class ScenarioPage {
   private consoleErrors: string[] = [];
   private expectedError: string | undefined;
+  private colorScheme = 'light';
   private display: Display | undefined;
 
   private constructor(
@@ -32,6 +33,7 @@ export class ScenarioPage {
     const context = await browser.newContext({
       deviceScaleFactor: pixelRatio,
       hasTouch: true,
+      viewport: PHONE,
       locale: 'en-US',
       timezoneId: 'UTC',
     });
@@ -40,7 +42,6 @@ export class ScenarioPage {
     const page = await context.newPage();
     const scenarioPage = new ScenarioPage(page, await context.newCDPSession(page));
 
-    await scenarioPage.setDisplay(PHONE);
     // This scenario loads the fonts and the chart's module, which waitUntilIdle does not track.
     await page.goto(`${serverUrl}/?scenario=history-border-one-round`, {
       timeout: LOAD_TIMEOUT_MS,
@@ -78,6 +79,15 @@ export class ScenarioPage {
     this.display = display;
     await this.page.setViewportSize(display);
     await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets: display.insets });
+    await this.waitUntilIdle();
+  }
+
+  /** react-native-web misses a change that arrives during a render, so the page must be idle. */
+  async setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    if (colorScheme === this.colorScheme) return;
+    this.colorScheme = colorScheme;
+    await this.page.emulateMedia({ colorScheme });
+    await this.waitUntilIdle();
   }
 
   waitUntilIdle(): Promise<void> {

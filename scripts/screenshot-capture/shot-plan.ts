@@ -53,9 +53,10 @@ export function planShots(scenarioNames: readonly string[]): Shot[] {
     ...planSet('large-text-small', states, largeOnSmall),
     ...planSet('large-text-small-scrolled', MAIN_SCENARIOS, { ...largeOnSmall, isScrolled: true }),
     ...planSet('charts', charts, { selector: '[role=img]:has(svg path)' }),
-    ...LOCALES.filter((language) => language !== 'en').flatMap((language) =>
-      planSet(`language-${language}`, MAIN_SCENARIOS, { language }),
-    ),
+    ...LOCALES.filter((language) => language !== 'en').flatMap((language) => [
+      ...planSet(`language-${language}`, MAIN_SCENARIOS, { language }),
+      ...planSet(`language-${language}-small`, MAIN_SCENARIOS, { language, display: SMALL_PHONE }),
+    ]),
   ];
 }
 

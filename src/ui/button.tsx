@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
+import { useLayoutMetrics } from './layout-metrics';
 import { Row } from './stack';
 import { Text } from './text';
 import { BUTTON_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE, useTheme } from './theme';
@@ -30,6 +31,7 @@ export interface ButtonProps {
   readonly variant?: 'filled' | 'outlined' | 'plain';
   readonly isCompact?: boolean;
   readonly isDisabled?: boolean;
+  readonly maxScale?: number;
   readonly onPress: () => void;
 }
 
@@ -40,9 +42,11 @@ export function Button({
   variant = 'outlined',
   isCompact = false,
   isDisabled = false,
+  maxScale,
   onPress,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { isLargeText, isNarrowWindow } = useLayoutMetrics();
   const palette: ButtonColors = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
@@ -59,10 +63,13 @@ export function Button({
       ]}
     >
       <Row gap="sm" style={styles.content}>
-        {icon && <Icon glyph={icon} size={18} color={palette.text} />}
+        {icon && !isLargeText && (
+          <Icon glyph={icon} size={subtitle ? 16 : 18} color={palette.text} />
+        )}
         <Text
-          variant={isCompact ? 'label' : 'heading'}
+          variant={isCompact || isNarrowWindow ? 'label' : 'heading'}
           color={palette.text}
+          maxScale={maxScale}
           isCentered
           style={styles.label}
         >
@@ -70,7 +77,13 @@ export function Button({
         </Text>
       </Row>
       {subtitle && (
-        <Text variant="caption" color={palette.subtitle} isCentered>
+        <Text
+          variant="small"
+          color={palette.subtitle}
+          maxScale={maxScale}
+          isCentered
+          style={styles.subtitle}
+        >
           {subtitle}
         </Text>
       )}
@@ -83,11 +96,12 @@ const styles = StyleSheet.create({
     // Fills a cell of EqualColumns, so that two neighbors have the same height.
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
   content: { justifyContent: 'center' },
   label: { flexShrink: 1 },
+  subtitle: { marginTop: -2, marginBottom: 2 },
 });

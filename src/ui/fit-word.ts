@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { TEXT_VARIANTS } from './typography';
+import { SERIF_LINE_HEIGHT_RATIO, TEXT_VARIANTS } from './typography';
 import type { TextVariant } from './typography';
 
 // An upper estimate of the mean letter width of Charis SIL, in em.
@@ -16,5 +16,6 @@ export function fitWords(
   const { size, maxScale } = TEXT_VARIANTS[variant];
   const letterCount = Math.max(...texts.map((text) => text.length));
   const fittingSize = width / (letterCount * LETTER_WIDTH_RATIO);
-  return { fontSize: Math.min(size * Math.min(fontScale, maxScale), fittingSize) };
+  const fontSize = Math.min(size * Math.min(fontScale, maxScale), fittingSize);
+  return { fontSize, lineHeight: Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO) };
 }

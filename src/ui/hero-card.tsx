@@ -11,6 +11,10 @@ import { Text } from './text';
 import { RADIUS, SPACING, useTheme } from './theme';
 import { Touchable } from './touchable';
 
+const SERIF_TITLE_VARIANTS = { regular: 'word', compact: 'wordSmall' } as const;
+// Charis SIL has only Latin and Cyrillic letters.
+const SYSTEM_TITLE_VARIANTS = { regular: 'title', compact: 'subtitle' } as const;
+
 interface HeroCardProps {
   readonly overline: string;
   readonly title: string;
@@ -22,18 +26,27 @@ interface HeroCardProps {
 export function HeroCard({ overline, title, subtitle, onPress }: HeroCardProps): ReactNode {
   const { colors } = useTheme();
   const { locale } = useLingui().i18n;
-  const { isLargeText } = useLayoutMetrics();
+  const { isLargeText, isShortWindow } = useLayoutMetrics();
+  const titleVariants = needsSystemFont(locale) ? SYSTEM_TITLE_VARIANTS : SERIF_TITLE_VARIANTS;
+  const badgeSize = isShortWindow ? 40 : 52;
   return (
     <Touchable
       accessibilityLabel={`${overline}: ${title} ${subtitle}`}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.inverse }]}
+      style={[
+        styles.card,
+        isShortWindow && styles.compactCard,
+        { backgroundColor: colors.inverse },
+      ]}
     >
-      <Column isFlexible align="flex-start" style={styles.text}>
+      <Column isFlexible align="flex-start" style={!isShortWindow && styles.text}>
         <Text variant="caption" color="onInverseMuted">
           {overline}
         </Text>
-        <Text variant={needsSystemFont(locale) ? 'title' : 'word'} color="onInverse">
+        <Text
+          variant={isShortWindow ? titleVariants.compact : titleVariants.regular}
+          color="onInverse"
+        >
           {title}
         </Text>
         <Text variant="caption" color="onInverseMuted">
@@ -41,8 +54,13 @@ export function HeroCard({ overline, title, subtitle, onPress }: HeroCardProps):
         </Text>
       </Column>
       {!isLargeText && (
-        <View style={[styles.playBadge, { backgroundColor: colors.onInverse }]}>
-          <Icon glyph={Play} size={22} />
+        <View
+          style={[
+            styles.playBadge,
+            { width: badgeSize, height: badgeSize, backgroundColor: colors.onInverse },
+          ]}
+        >
+          <Icon glyph={Play} size={badgeSize * 0.42} />
         </View>
       )}
     </Touchable>
@@ -57,10 +75,9 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
   },
+  compactCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
   text: { gap: 2 },
   playBadge: {
-    width: 52,
-    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

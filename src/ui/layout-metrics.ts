@@ -15,17 +15,20 @@ interface LayoutMetrics {
   /** When true, rows of controls stack and footers scroll with the content. */
   readonly isLargeText: boolean;
   readonly isShortWindow: boolean;
+  readonly isNarrowWindow: boolean;
 }
 
 export function useLayoutMetrics(): LayoutMetrics {
   const { width, height } = useWindowDimensions();
   const { fontScale } = useAccessibilityState();
-  const screenPadding = width < NARROW_WINDOW_WIDTH ? SPACING.lg : SPACING.xl;
+  const isNarrowWindow = width < NARROW_WINDOW_WIDTH;
+  const screenPadding = isNarrowWindow ? SPACING.lg : SPACING.xl;
   return {
     screenPadding,
     contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * screenPadding,
     fontScale,
     isLargeText: fontScale > LARGE_FONT_SCALE,
     isShortWindow: height < SHORT_WINDOW_HEIGHT,
+    isNarrowWindow,
   };
 }

@@ -8,7 +8,7 @@ export function LoadFailureNotice({ onRetry }: { readonly onRetry: () => void })
   const { t } = useLingui();
   return (
     <Notice
-      isAlert
+      variant="alert"
       icon={CircleAlert}
       title={t`Your history couldn’t be loaded`}
       action={{ label: t`Try again`, onPress: onRetry }}

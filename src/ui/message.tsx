@@ -19,8 +19,8 @@ interface MessageProps {
 /** A centered explanation that fills the free space of a screen. */
 export function Message({ icon, title, body, children }: MessageProps): ReactNode {
   const { colors } = useTheme();
-  const { isShortWindow } = useLayoutMetrics();
-  const badgeSize = isShortWindow ? 80 : 112;
+  const { isShortWindow, isLargeText } = useLayoutMetrics();
+  const badgeSize = isShortWindow || isLargeText ? 80 : 112;
   return (
     <Column gap="xl" style={styles.message}>
       <View
@@ -35,8 +35,12 @@ export function Message({ icon, title, body, children }: MessageProps): ReactNod
           <Icon glyph={icon} size={badgeSize * 0.4} />
         )}
       </View>
-      <Column gap="sm">
-        <Text variant="title" isCentered accessibilityRole="header">
+      <Column gap="sm" style={!isLargeText && styles.text}>
+        <Text
+          variant={isShortWindow && !isLargeText ? 'subtitle' : 'title'}
+          isCentered
+          accessibilityRole="header"
+        >
           {title}
         </Text>
         {body && (
@@ -52,6 +56,7 @@ export function Message({ icon, title, body, children }: MessageProps): ReactNod
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
+  text: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingHorizontal: SPACING.lg },
   badge: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -11,51 +11,82 @@ import { useLayoutMetrics } from './layout-metrics';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { RADIUS, SPACING, useTheme } from './theme';
+import type { ColorName } from './theme';
+
+const NOTICE_COLORS = {
+  neutral: { title: 'text', background: 'neutralTint', border: 'neutralTint' },
+  card: { title: 'text', background: 'surface', border: 'divider' },
+  success: { title: 'success', background: 'successTint', border: 'successTint' },
+  // Red is reserved for scores and wrong answers, so a strong outline marks an alert.
+  alert: { title: 'text', background: 'surface', border: 'text' },
+} as const satisfies Record<string, Record<string, ColorName>>;
+
+const ICON_SIZE = 20;
 
 interface NoticeProps {
   readonly icon: LucideIcon;
   readonly title: string;
   readonly body?: string;
   /** A screen reader announces an alert when it appears. */
-  readonly isAlert?: boolean;
+  readonly variant?: keyof typeof NOTICE_COLORS;
   readonly action?: { readonly label: string; readonly onPress: () => void };
   readonly onDismiss?: () => void;
 }
 
-export function Notice({ icon, title, body, isAlert, action, onDismiss }: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  title,
+  body,
+  variant = 'neutral',
+  action,
+  onDismiss,
+}: NoticeProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { isLargeText } = useLayoutMetrics();
+  const palette = NOTICE_COLORS[variant];
+  const isAlert = variant === 'alert';
   return (
     <Column
       gap="md"
       role={isAlert ? 'alert' : undefined}
       aria-live={isAlert ? 'polite' : undefined}
-      style={[styles.notice, { backgroundColor: colors.neutralTint }]}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[palette.background], borderColor: colors[palette.border] },
+      ]}
     >
-      <Row gap="md" align="flex-start">
-        {!isLargeText && <Icon glyph={icon} />}
-        <Column gap="xs" isFlexible>
-          <Text variant="label">{title}</Text>
-          {body && (
-            <Text variant="caption" color="textMuted">
+      <Column gap="xs">
+        <Row gap="md" align="flex-start">
+          {!isLargeText && <Icon glyph={icon} size={ICON_SIZE} color={palette.title} />}
+          <Text variant="label" maxScale={1.7} color={palette.title} style={styles.text}>
+            {title}
+          </Text>
+          {onDismiss && (
+            <View style={styles.dismissButton}>
+              <IconButton icon={X} accessibilityLabel={t`Dismiss`} isPlain onPress={onDismiss} />
+            </View>
+          )}
+        </Row>
+        {body && (
+          <Row gap="md" style={styles.body}>
+            {!isLargeText && <View style={{ width: ICON_SIZE }} />}
+            <Text variant="caption" color="textMuted" style={styles.text}>
               {body}
             </Text>
-          )}
-        </Column>
-        {onDismiss && (
-          <View style={styles.dismissButton}>
-            <IconButton icon={X} accessibilityLabel={t`Dismiss`} isPlain onPress={onDismiss} />
-          </View>
+          </Row>
         )}
-      </Row>
+      </Column>
       {action && <Button {...action} isCompact />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACING.lg, borderRadius: RADIUS.card },
+  notice: { padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 1 },
+  text: { flex: 1 },
+  // Lets a touch reach the part of the dismiss button that it covers.
+  body: { pointerEvents: 'none' },
   // Aligns the glyph, not its 48-point target, with the padding.
   dismissButton: { margin: -14 },
 });

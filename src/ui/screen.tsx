@@ -7,12 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutMetrics } from './layout-metrics';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   /** The navigator's bar on this screen, which already covers one safe-area inset. */
   readonly bar: 'header' | 'tabs' | 'none';
+  readonly children: ReactNode;
+}
+
+interface ScreenProps extends ScreenFrameProps {
   /** The main actions, pinned within thumb reach. With large text they scroll instead. */
   readonly footer?: ReactNode;
-  readonly children: ReactNode;
+  /** Pins the footer with large text too. Its own text size must then be limited. */
+  readonly isFooterAlwaysPinned?: boolean;
 }
 
 interface Heights {
@@ -26,40 +31,52 @@ export function useContentStyle(): ViewStyle {
   return { ...styles.content, paddingHorizontal: screenPadding };
 }
 
-/** The background and safe area of a screen that brings its own scrolling list. */
-export function ScreenFrame({ bar, children }: Omit<ScreenProps, 'footer'>): ReactNode {
+/** Returns the padding that keeps the end of a screen's content above the home indicator. */
+export function useBottomPadding(bar: ScreenFrameProps['bar']): number {
+  const insets = useSafeAreaInsets();
+  return SPACING.md + (bar === 'tabs' ? 0 : insets.bottom);
+}
+
+/** The background and top inset of a screen that brings its own scrolling list. */
+export function ScreenFrame({ bar, children }: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = {
     flex: 1,
     backgroundColor: colors.background,
     paddingTop: bar === 'header' ? 0 : insets.top,
-    paddingBottom: bar === 'tabs' ? 0 : insets.bottom,
   };
   return <View style={frame}>{children}</View>;
 }
 
-export function Screen({ bar, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  bar,
+  footer,
+  isFooterAlwaysPinned = false,
+  children,
+}: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const { isOverflowing, measure } = useOverflow();
   const { isLargeText } = useLayoutMetrics();
+  const paddingBottom = useBottomPadding(bar);
+  const isFooterPinned = Boolean(footer) && (isFooterAlwaysPinned || !isLargeText);
   return (
     <ScreenFrame bar={bar}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[contentStyle, styles.body]}
+        contentContainerStyle={[contentStyle, styles.body, !isFooterPinned && { paddingBottom }]}
         onLayout={({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height })}
         onContentSizeChange={(_, height) => measure({ content: height })}
       >
         {children}
-        {footer && isLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
+        {footer && !isFooterPinned && <View style={styles.scrollingFooter}>{footer}</View>}
       </ScrollView>
-      {footer && !isLargeText && (
+      {isFooterPinned && (
         <View
           style={{ borderTopWidth: 1, borderColor: isOverflowing ? colors.divider : 'transparent' }}
         >
-          <View style={[contentStyle, styles.pinnedFooter]}>{footer}</View>
+          <View style={[contentStyle, styles.pinnedFooter, { paddingBottom }]}>{footer}</View>
         </View>
       )}
     </ScreenFrame>
@@ -80,6 +97,6 @@ function useOverflow(): { isOverflowing: boolean; measure: (heights: Partial<Hei
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   body: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  pinnedFooter: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  pinnedFooter: { gap: SPACING.sm, paddingTop: SPACING.sm },
   scrollingFooter: { gap: SPACING.sm, marginTop: 'auto' },
 });

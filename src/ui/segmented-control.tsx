@@ -20,10 +20,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { isLargeText } = useLayoutMetrics();
   const Track = isLargeText ? Column : Row;
-  const selectedStyle = { backgroundColor: isDark ? colors.background : colors.surface };
+  const selectedStyle = { backgroundColor: colors.selection };
   return (
     <Track
       role="radiogroup"

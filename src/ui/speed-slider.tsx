@@ -38,7 +38,11 @@ export function SpeedSlider({ accessibilityLabel, speed, onChange }: SpeedSlider
         thumbTintColor={colors.text}
         style={{ flex: 1, height: TOUCH_TARGET_SIZE }}
       />
-      <Text variant="captionStrong" aria-hidden style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        variant="captionStrong"
+        aria-hidden
+        style={{ fontVariant: ['tabular-nums'], writingDirection: 'ltr' }}
+      >
         {speedText}
       </Text>
     </Row>

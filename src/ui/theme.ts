@@ -10,6 +10,8 @@ export const LIGHT_COLORS = {
   textMuted: '#625F6E',
   divider: '#E4E0D7',
   neutralTint: '#ECE9E2',
+  /** The selected segment, on a neutralTint track. */
+  selection: '#FFFFFF',
   /** The track of a control that is off, and lines that carry meaning. */
   outline: '#8F8B98',
   /** The filled button and card. */
@@ -38,6 +40,7 @@ export const DARK_COLORS: Colors = {
   textMuted: '#A6A3B3',
   divider: '#302E3C',
   neutralTint: '#26252F',
+  selection: '#444253',
   outline: '#716E80',
   inverse: '#F3F1EC',
   onInverse: '#121118',

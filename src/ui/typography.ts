@@ -15,8 +15,9 @@ export const FONT_FILES = {
   Inter_700Bold,
 };
 
-export const SERIF_FONT = 'CharisSIL_400Regular';
+const SERIF_FONT = 'CharisSIL_400Regular';
 export const SERIF_BOLD_FONT = 'CharisSIL_700Bold';
+export const SERIF_LINE_HEIGHT_RATIO = 1.3;
 
 const INTER_FONTS = {
   '400': 'Inter_400Regular',
@@ -38,6 +39,7 @@ export const TEXT_VARIANTS = {
   figure: { size: 48, font: '700', maxScale: 1 },
   display: { size: 30, font: '700', maxScale: 1.2 },
   title: { size: 24, font: '700', maxScale: 1.3 },
+  subtitle: { size: 20, font: '700', maxScale: 1.5 },
   heading: { size: 17, font: '600', maxScale: 1.8 },
   label: { size: 15, font: '600', maxScale: 2 },
   body: { size: 15, font: '400', maxScale: 2 },
@@ -63,14 +65,20 @@ export function getInterfaceFont(
     : { fontFamily: INTER_FONTS[weight], fontWeight: 'normal' };
 }
 
-export function getTextStyle(variant: TextVariant, locale: string, fontScale: number): TextStyle {
+export function getTextStyle(
+  variant: TextVariant,
+  locale: string,
+  fontScale: number,
+): TextStyle & { lineHeight: number } {
   const { size, font, maxScale } = TEXT_VARIANTS[variant];
   const fontSize = size * Math.min(fontScale, maxScale);
   if (font === 'serif') {
-    return { fontFamily: SERIF_FONT, fontSize, lineHeight: Math.round(fontSize * 1.3) };
+    const lineHeight = Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO);
+    // Nested in bold text, an inherited weight would make Android fall back to the system font.
+    return { fontFamily: SERIF_FONT, fontWeight: 'normal', fontSize, lineHeight, letterSpacing: 0 };
   }
 
-  const isHeadline = size >= TEXT_VARIANTS.title.size;
+  const isHeadline = size >= TEXT_VARIANTS.subtitle.size;
   const latinLineHeightRatio = isHeadline ? 1.25 : 1.4;
   // Scripts outside Inter stack marks above and below the letters, and several of them join.
   const isLatin = !needsSystemFont(locale);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { Border } from '../../domain/border';
 import { GROUP_TITLES } from '../../i18n/labels';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { NoVoiceNotice } from '../../ui/no-voice-notice';
 import { Screen } from '../../ui/screen';
 import { EqualColumns } from '../../ui/stack';
@@ -16,6 +17,8 @@ import { VowelChart } from './vowel-chart';
 
 export function BorderScreen({ border }: { readonly border: Border }): ReactNode {
   const { i18n } = useLingui();
+  // On a short window the chart goes last, so that the score shows without scrolling.
+  const { isShortWindow } = useLayoutMetrics();
   const { hasEligibleVoice, hasNewWords, playKeyword } = useBorderDetail(border);
   return (
     <Screen bar="header" footer={<BorderActions border={border} isDisabled={!hasEligibleVoice} />}>
@@ -25,9 +28,10 @@ export function BorderScreen({ border }: { readonly border: Border }): ReactNode
         <SoundCard border={border} side="A" isDisabled={!hasEligibleVoice} onPress={playKeyword} />
         <SoundCard border={border} side="B" isDisabled={!hasEligibleVoice} onPress={playKeyword} />
       </EqualColumns>
+      {!isShortWindow && <VowelChart border={border} />}
       <ScoreCard border={border} />
       {hasNewWords && hasEligibleVoice && <NewWordsCard borderId={border.id} />}
-      <VowelChart border={border} />
+      {isShortWindow && <VowelChart border={border} />}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { Card } from '../../ui/card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { BAND_TONES, useTheme } from '../../ui/theme';
+import { BAND_TONES, SPACING, useTheme } from '../../ui/theme';
 
 export function ScoreCard({ border }: { readonly border: Border }): ReactNode {
   const { i18n, t } = useLingui();
@@ -30,7 +30,7 @@ export function ScoreCard({ border }: { readonly border: Border }): ReactNode {
   const chance = formatPercentage(CHANCE_SCORE);
 
   return (
-    <Card accessible style={score === null && { gap: 2 }}>
+    <Card accessible style={[styles.card, score === null && { gap: 2 }]}>
       {score === null ? (
         <>
           <Text variant="heading">
@@ -81,6 +81,7 @@ function ScoreBar({ score }: { readonly score: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: SPACING.md },
   scoreRow: { flexWrap: 'wrap', rowGap: 0 },
   mark: { width: 2, height: 14, borderRadius: 1 },
 });

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SIDES } from '../../domain/border';
 import type { Border } from '../../domain/border';
 import { Card } from '../../ui/card';
-import { fitWords } from '../../ui/fit-word';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -15,19 +15,23 @@ import {
   CHART_HEIGHT,
   createArrowPath,
   createGridPath,
+  createOutlinePath,
+  getMarkerWidth,
   layOutLandmarks,
   layOutPaths,
+  MARGIN,
   MARKER_SIZE,
 } from './vowel-chart-geometry';
 
-const AXIS_WIDTH = 64;
-const MAX_PLOT_WIDTH = 300;
+const AXIS_WIDTH = 60;
+const MAX_PLOT_WIDTH = 340;
 
 export function VowelChart({ border }: { readonly border: Border }): ReactNode {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { contentWidth } = useLayoutMetrics();
   const width = Math.min(MAX_PLOT_WIDTH, contentWidth - 2 * SPACING.lg - 2 - AXIS_WIDTH);
+  const areaColor = isDark ? colors.divider : colors.neutralTint;
   const paths = layOutPaths(border, width);
 
   return (
@@ -49,7 +53,19 @@ export function VowelChart({ border }: { readonly border: Border }): ReactNode {
           </Row>
           <View>
             <Svg width={width} height={CHART_HEIGHT} fill="none" strokeLinecap="round">
-              <Path d={createGridPath(width)} stroke={colors.divider} strokeWidth={1.5} />
+              <Path
+                d={createOutlinePath(width)}
+                fill={areaColor}
+                stroke={areaColor}
+                strokeWidth={2 * MARGIN}
+                strokeLinejoin="round"
+              />
+              <Path
+                d={createGridPath(width)}
+                stroke={colors.surface}
+                strokeWidth={1}
+                strokeOpacity={0.8}
+              />
               {SIDES.map((side) => {
                 const arrowPath = createArrowPath(paths[side]);
                 const stroke = colors[SIDE_TONES[side].color];
@@ -67,33 +83,21 @@ export function VowelChart({ border }: { readonly border: Border }): ReactNode {
               })}
             </Svg>
             {layOutLandmarks(border, width).map(({ x, y, symbol }) => (
-              <View key={symbol} style={[styles.marker, { left: x, top: y }]}>
-                <Text
-                  variant="ipa"
-                  color="textMuted"
-                  maxScale={1}
-                  style={{ backgroundColor: colors.surface, paddingHorizontal: 2 }}
-                >
+              <View key={symbol} style={[styles.marker, getMarkerFrame(x, y, MARKER_SIZE)]}>
+                <Text variant="ipa" color="textMuted" maxScale={1}>
                   {symbol}
                 </Text>
               </View>
             ))}
             {SIDES.map((side) => {
               const [{ x, y }] = paths[side];
-              const symbol = border.sounds[side].ipa.us;
+              const sound = border.sounds[side];
+              const frame = getMarkerFrame(x, y, getMarkerWidth(sound));
               const backgroundColor = colors[SIDE_TONES[side].color];
               return (
-                <View key={side} style={[styles.marker, { left: x, top: y, backgroundColor }]}>
-                  <Text
-                    variant="wordSmall"
-                    color="surface"
-                    maxScale={1}
-                    style={[
-                      fitWords([symbol], 'wordSmall', MARKER_SIZE - SPACING.md, 1),
-                      styles.symbol,
-                    ]}
-                  >
-                    {symbol}
+                <View key={side} style={[styles.marker, frame, { backgroundColor }]}>
+                  <Text variant="ipa" color="surface" maxScale={1} style={styles.symbol}>
+                    {sound.ipa.us}
                   </Text>
                 </View>
               );
@@ -105,6 +109,10 @@ export function VowelChart({ border }: { readonly border: Border }): ReactNode {
   );
 }
 
+function getMarkerFrame(centerX: number, centerY: number, width: number): ViewStyle {
+  return { left: centerX - width / 2, top: centerY - MARKER_SIZE / 2, width, height: MARKER_SIZE };
+}
+
 function AxisLabel({ text }: { readonly text: string }): ReactNode {
   return (
     <Text variant="small" color="textMuted" maxScale={1}>
@@ -114,23 +122,23 @@ function AxisLabel({ text }: { readonly text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  card: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   chart: { justifyContent: 'center' },
   opennessAxis: {
     width: AXIS_WIDTH,
     height: CHART_HEIGHT,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  backnessAxis: { justifyContent: 'space-between', paddingHorizontal: SPACING.xl },
-  symbol: { marginTop: -3 },
+  backnessAxis: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+    marginBottom: SPACING.xs,
+  },
+  symbol: { marginTop: -3, fontSize: 19, lineHeight: 25 },
   marker: {
     position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    marginTop: -MARKER_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

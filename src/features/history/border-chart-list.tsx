@@ -21,6 +21,7 @@ export function BorderChartList({ header }: { readonly header: ReactElement }): 
     );
   return (
     <HistoryList
+      bar="tabs"
       data={rows}
       keyExtractor={({ border }) => border.id}
       renderItem={({ item }) => <BorderChartCard border={item.border} />}

@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { TRIALS_PER_ROUND } from '../../domain/round';
 import { computePercentage } from '../../domain/score';
 import { useFormatters } from '../../i18n/formatters';
-import { useServices } from '../../services/services-context';
+import { useIsForeground, useServices } from '../../services/services-context';
 import type { DaySummary } from '../../storage/history';
 import { LoadFailureNotice } from '../../ui/load-failure-notice';
 import { useHistoryQuery } from '../../ui/use-history-query';
@@ -25,6 +25,7 @@ export function DayList({ header }: { readonly header: ReactElement }): ReactNod
   } = useHistoryQuery(useCallback((history) => history.listDays(limit), [limit]));
   return (
     <HistoryList
+      bar="tabs"
       data={days}
       keyExtractor={(day) => day.localDate}
       renderItem={({ item }) => <DayRow {...item} />}
@@ -45,6 +46,8 @@ const DayRow = memo(function DayRow({
   const { t } = useLingui();
   const { clock } = useServices();
   const { formatWeekdayAndDate, formatPercentage } = useFormatters();
+  // The date can change while the app is in the background, so each return reads it again.
+  useIsForeground();
   const title = localDate === clock.getLocalDate() ? t`Today` : formatWeekdayAndDate(localDate);
   const subtitle = t`${plural(roundCount, { one: '# round', other: '# rounds' })}`;
   const accuracy = computePercentage(correctCount, roundCount * TRIALS_PER_ROUND);

@@ -30,6 +30,7 @@ export function DayScreen(): ReactNode {
     <ScreenFrame bar="header">
       <Stack.Screen options={{ title: rounds ? formatDate(localDate) : '' }} />
       <HistoryList
+        bar="header"
         data={rounds}
         keyExtractor={(round) => round.id}
         renderItem={({ item }) => <RoundRow round={item} />}

@@ -58,8 +58,12 @@ function EmptyHistory(): ReactNode {
   return (
     <Column gap="xl" align="center" style={styles.empty}>
       <OverlappingSounds />
-      <Text variant="heading" isCentered>{t`No rounds yet — pick a border on the map.`}</Text>
-      <Column>
+      <Text
+        variant="heading"
+        isCentered
+        style={styles.emptyText}
+      >{t`No rounds yet — pick a border on the map.`}</Text>
+      <Column style={styles.emptyAction}>
         <Button variant="filled" label={t`Open the map`} onPress={() => router.navigate('/')} />
       </Column>
     </Column>
@@ -68,4 +72,6 @@ function EmptyHistory(): ReactNode {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  emptyText: { maxWidth: 260 },
+  emptyAction: { minWidth: 200 },
 });

@@ -37,6 +37,7 @@ export function createScoreChartOption(
         showSymbol: false,
         data: scores.map((score, index) => [index, score]),
         lineStyle: { color: colors.line, width: 2.5, cap: 'round', join: 'round' },
+        areaStyle: { color: colors.line, opacity: 0.08, origin: 'start' },
         markLine: {
           silent: true,
           symbol: 'none',

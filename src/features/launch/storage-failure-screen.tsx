@@ -75,7 +75,7 @@ function RecoveryScreen({ error, reopenStorage }: StorageFailureScreenProps): Re
             : t`The file that holds it can’t be read. It stays on your phone, whatever you choose.`
         }
       >
-        {errorText && <Notice isAlert icon={CircleAlert} title={errorText} />}
+        {errorText && <Notice variant="alert" icon={CircleAlert} title={errorText} />}
         {!isDiskFull && (
           <ListCard>
             {snapshotDate && (

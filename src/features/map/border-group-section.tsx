@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react';
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { catalog } from '../../content/catalog';
@@ -11,12 +12,15 @@ import { SPACING } from '../../ui/theme';
 import { BorderTile } from './border-tile';
 
 const MIN_TILE_WIDTH = 104;
+// A tile's widest line, its IPA symbols, grows no further than this.
+const MAX_TILE_SCALE = 1.5;
 
 export function BorderGroupSection({ group }: { readonly group: BorderGroup }): ReactNode {
   const { i18n } = useLingui();
   const { contentWidth, fontScale } = useLayoutMetrics();
   const rowWidth = contentWidth + SPACING.sm;
-  const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + SPACING.sm));
+  const minTileWidth = MIN_TILE_WIDTH * clamp(fontScale, 1, MAX_TILE_SCALE);
+  const fittingCount = Math.floor(rowWidth / (minTileWidth + SPACING.sm));
   const tileWidth = Math.floor(rowWidth / Math.max(1, fittingCount)) - SPACING.sm;
 
   return (

@@ -51,7 +51,7 @@ export function BorderTile({ border, width }: BorderTileProps): ReactNode {
       </Text>
       <Row style={styles.status}>
         <Text
-          variant={progressText ? 'smallStrong' : 'label'}
+          variant={progressText ? 'small' : 'label'}
           color={tone.color}
           style={{ flexShrink: 1 }}
         >

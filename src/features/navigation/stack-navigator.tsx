@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { getDirection } from '../../i18n/supported-locales';
 import { useAccessibilityState } from '../../services/services-context';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { useTheme } from '../../ui/theme';
 import { getInterfaceFont, TEXT_VARIANTS } from '../../ui/typography';
 
@@ -11,6 +12,7 @@ export function StackNavigator(): ReactNode {
   const { i18n, t } = useLingui();
   const { colors, isDark } = useTheme();
   const { isReduceMotionEnabled } = useAccessibilityState();
+  const { isNarrowWindow } = useLayoutMetrics();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const themeColors = {
     ...baseTheme.colors,
@@ -34,7 +36,7 @@ export function StackNavigator(): ReactNode {
             headerBackTitle: t({ message: 'Back', comment: 'Return to the previous screen.' }),
             headerTitleStyle: {
               ...getInterfaceFont('600', i18n.locale),
-              fontSize: TEXT_VARIANTS.heading.size,
+              fontSize: TEXT_VARIANTS[isNarrowWindow ? 'label' : 'heading'].size,
             },
           }}
         >

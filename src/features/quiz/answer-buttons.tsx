@@ -16,7 +16,8 @@ import { Text } from '../../ui/text';
 import { getAnswerTone, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useChoiceText } from './use-choice-text';
+import { MAX_CHOICE_SCALE, useChoiceText } from './use-choice-text';
+import { useQuizMetrics } from './use-quiz-metrics';
 
 interface AnswerButtonsProps {
   readonly trial: Trial;
@@ -43,7 +44,8 @@ interface AnswerButtonProps extends AnswerButtonsProps {
 function AnswerButton({ trial, side, letter, isEnabled, onAnswer }: AnswerButtonProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { isShortWindow, isLargeText } = useLayoutMetrics();
+  const { answerHeight } = useQuizMetrics();
+  const { isShortWindow } = useLayoutMetrics();
   const isPlaying = useIsPlaying(getComparisonKey(trial, side));
   const choice = useChoiceText(trial, side, letter);
 
@@ -57,6 +59,7 @@ function AnswerButton({ trial, side, letter, isEnabled, onAnswer }: AnswerButton
   // ABX plays three words before it accepts an answer, long enough for the wait to be shown.
   const isWaiting = trial.referenceOrder !== null && trial.answer === null && !isEnabled;
   const idleBackground = isWaiting ? 'neutralTint' : 'surface';
+  const matchVariant = isShortWindow ? 'heading' : 'subtitle';
   const pickColor = (color: ColorName): ColorName => (isPlaying ? 'background' : color);
 
   return (
@@ -66,17 +69,18 @@ function AnswerButton({ trial, side, letter, isEnabled, onAnswer }: AnswerButton
       onPress={() => onAnswer(side)}
       style={[
         styles.button,
+        !choice.isEnglish && styles.matchButton,
         {
-          height: isShortWindow && !isLargeText ? 120 : 148,
+          height: answerHeight,
           backgroundColor: colors[isMarked ? markedBackground : idleBackground],
           borderColor: colors[isMarked ? tone.color : 'divider'],
         },
       ]}
     >
       <Text
-        variant={choice.isEnglish ? 'wordLarge' : 'heading'}
+        variant={choice.isEnglish ? 'wordLarge' : matchVariant}
         color={pickColor(isWaiting ? 'textMuted' : 'text')}
-        maxScale={1.3}
+        maxScale={MAX_CHOICE_SCALE}
         isCentered
         style={choice.titleStyle}
       >
@@ -85,7 +89,7 @@ function AnswerButton({ trial, side, letter, isEnabled, onAnswer }: AnswerButton
       <Text
         variant="ipa"
         color={pickColor('textMuted')}
-        maxScale={1.2}
+        maxScale={MAX_CHOICE_SCALE}
         style={choice.subtitleStyle}
       >
         {choice.subtitle}
@@ -94,7 +98,7 @@ function AnswerButton({ trial, side, letter, isEnabled, onAnswer }: AnswerButton
         {isMarked && (
           <>
             <Icon glyph={isTarget ? Check : X} size={14} color={pickColor(tone.color)} />
-            <Text variant="smallStrong" color={pickColor(tone.color)} maxScale={1.15}>
+            <Text variant="smallStrong" color={pickColor(tone.color)} maxScale={MAX_CHOICE_SCALE}>
               {markText}
             </Text>
           </>
@@ -114,5 +118,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card + 4,
     borderWidth: 2,
   },
+  // The revealed word goes above the title and balances the mark, so the title stays centered.
+  matchButton: { flexDirection: 'column-reverse', paddingBottom: 26 },
   mark: { position: 'absolute', bottom: 6 },
 });

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useAccessibilityState } from '../../services/services-context';
+import { useMotionDuration } from '../../ui/motion';
 import { RADIUS, useTheme } from '../../ui/theme';
 import type { Tone } from '../../ui/theme';
 
-const TRANSITION_DURATION_MS = 200;
+const ENTRANCE_KEYFRAMES = { from: { opacity: 0.4, transform: [{ scale: 0.8 }] } };
 
 interface HaloCircleProps {
   readonly size: number;
@@ -14,6 +14,8 @@ interface HaloCircleProps {
   readonly tone: Tone;
   /** The halo's diameter as a fraction of size. */
   readonly haloScale: number;
+  /** Grows into place when it mounts. */
+  readonly hasEntrance?: boolean;
   readonly children: ReactNode;
 }
 
@@ -23,12 +25,24 @@ export function HaloCircle({
   coreSize,
   tone,
   haloScale,
+  hasEntrance = false,
   children,
 }: HaloCircleProps): ReactNode {
   const { colors } = useTheme();
-  const { isReduceMotionEnabled } = useAccessibilityState();
+  const durationMs = useMotionDuration('short');
   return (
-    <View style={[styles.circle, { width: size, height: size }]}>
+    <Animated.View
+      style={[
+        styles.circle,
+        { width: size, height: size },
+        hasEntrance &&
+          durationMs > 0 && {
+            animationName: ENTRANCE_KEYFRAMES,
+            animationDuration: durationMs,
+            animationTimingFunction: 'ease-out',
+          },
+      ]}
+    >
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -37,7 +51,7 @@ export function HaloCircle({
             backgroundColor: colors[tone.tint],
             transform: [{ scale: haloScale }],
             transitionProperty: 'transform',
-            transitionDuration: isReduceMotionEnabled ? 0 : TRANSITION_DURATION_MS,
+            transitionDuration: durationMs,
             transitionTimingFunction: 'ease-out',
           },
         ]}
@@ -50,7 +64,7 @@ export function HaloCircle({
       >
         {children}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

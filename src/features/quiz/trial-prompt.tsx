@@ -7,8 +7,12 @@ import { getTrialPair } from '../../domain/trial-words';
 import { formatVoice } from '../../i18n/labels';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { TEXT_VARIANTS } from '../../ui/typography';
 import { WordText } from '../../ui/word-text';
+import { useQuizMetrics } from './use-quiz-metrics';
+
+// A nested text's own line height would change the height of the whole line.
+const INHERITED_LINE_HEIGHT = { lineHeight: undefined };
 
 interface TrialPromptProps {
   readonly trial: Trial;
@@ -17,10 +21,19 @@ interface TrialPromptProps {
 
 export function TrialPrompt({ trial, isAnswerable }: TrialPromptProps): ReactNode {
   const { i18n, t } = useLingui();
+  const { maxScale, promptVariant } = useQuizMetrics();
 
   if (trial.answer !== null) {
     const targetWord = getTrialPair(trial, catalog).words[trial.target];
-    const word = <WordText word={targetWord} side={trial.target} maxScale={1.3} />;
+    const word = (
+      <WordText
+        variant={promptVariant === 'title' ? 'word' : 'wordSmall'}
+        word={targetWord}
+        side={trial.target}
+        maxScale={Math.min(maxScale, TEXT_VARIANTS[promptVariant].maxScale)}
+        style={INHERITED_LINE_HEIGHT}
+      />
+    );
     const voice = formatVoice(i18n, { name: trial.voiceName, accent: trial.voiceAccent });
     return (
       <Prompt subtitle={voice}>
@@ -44,12 +57,13 @@ export function TrialPrompt({ trial, isAnswerable }: TrialPromptProps): ReactNod
 }
 
 function Prompt({ subtitle, children }: { subtitle: string; children: ReactNode }): ReactNode {
+  const { maxScale, promptVariant } = useQuizMetrics();
   return (
-    <Column gap="xs" style={{ paddingTop: SPACING.xs }}>
-      <Text variant="title" isCentered accessibilityRole="header">
+    <Column gap="xs">
+      <Text variant={promptVariant} maxScale={maxScale} isCentered accessibilityRole="header">
         {children}
       </Text>
-      <Text color="textMuted" isCentered maxScale={1.5}>
+      <Text color="textMuted" isCentered maxScale={maxScale}>
         {subtitle}
       </Text>
     </Column>

@@ -18,6 +18,7 @@ import { Touchable } from '../../ui/touchable';
 import { HaloCircle } from './halo-circle';
 
 const CORE_RATIO = 0.61;
+const MIN_DISPLAY_LETTER_SIZE = 72;
 const PLAYING_TONE: Tone = { color: 'inverse', tint: 'divider' };
 const IDLE_LETTER_TONE: Tone = { color: 'surface', tint: 'divider' };
 
@@ -88,7 +89,11 @@ function Letter({ letter, stimulusKey, size, isReplayable, onReplay }: LetterPro
         tone={isPlaying ? PLAYING_TONE : IDLE_LETTER_TONE}
         haloScale={isPlaying ? 1 : 0.845}
       >
-        <Text variant="display" color={isPlaying ? 'onInverse' : 'text'} maxScale={1}>
+        <Text
+          variant={size < MIN_DISPLAY_LETTER_SIZE ? 'subtitle' : 'display'}
+          color={isPlaying ? 'onInverse' : 'text'}
+          maxScale={1}
+        >
           {letter}
         </Text>
       </HaloCircle>
@@ -105,6 +110,7 @@ function Verdict({ isCorrect, size }: { isCorrect: boolean; size: number }): Rea
         coreSize={size * CORE_RATIO}
         tone={getAnswerTone(isCorrect)}
         haloScale={1}
+        hasEntrance
       >
         <Icon glyph={isCorrect ? Check : X} size={size / 3.5} color="background" />
       </HaloCircle>

@@ -10,7 +10,12 @@ import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { SPACING } from '../../ui/theme';
 import { selectIpa } from '../../ui/word-text';
 
+/** An answer button has a fixed height. */
+export const MAX_CHOICE_SCALE = 1.15;
 const KEYWORD_STYLE: TextStyle = { fontSize: 20, lineHeight: 26 };
+
+/** A transcription is longer than its word, by its slashes and its stress and length marks. */
+const IPA_WIDTH_RATIO = 0.8;
 
 interface ChoiceText {
   /** For a screen reader. It holds no IPA. */
@@ -25,7 +30,8 @@ interface ChoiceText {
 /** Returns what an answer button shows in an AB, ABX or sound trial. */
 export function useChoiceText(trial: Trial, side: Side, letter: string): ChoiceText {
   const { t } = useLingui();
-  const { contentWidth, fontScale } = useLayoutMetrics();
+  const { contentWidth, fontScale: systemFontScale } = useLayoutMetrics();
+  const fontScale = Math.min(systemFontScale, MAX_CHOICE_SCALE);
   const { text: word, ipa } = getChoiceWord(trial, side, catalog);
 
   if (trial.referenceOrder !== null) {
@@ -47,11 +53,13 @@ export function useChoiceText(trial: Trial, side: Side, letter: string): ChoiceT
   }
 
   const textWidth = contentWidth / 2 - SPACING.xl;
+  const words = [trial.wordA, trial.wordB];
   return {
     label: word,
     title: word,
     subtitle: `/${selectIpa(ipa, trial.voiceAccent)}/`,
     isEnglish: true,
-    titleStyle: fitWords([trial.wordA, trial.wordB], 'wordLarge', textWidth, fontScale),
+    titleStyle: fitWords(words, 'wordLarge', textWidth, fontScale),
+    subtitleStyle: fitWords(words, 'ipa', textWidth * IPA_WIDTH_RATIO, fontScale),
   };
 }

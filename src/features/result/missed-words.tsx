@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '../../content/catalog';
 import { getOppositeSide } from '../../domain/border';
@@ -17,7 +17,7 @@ import { useStorage } from '../../storage/storage-context';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
-import { Column } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADIUS, SIDE_TONES, SPACING, TOUCH_TARGET_SIZE, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -41,8 +41,9 @@ export function MissedWords({ trials }: { readonly trials: readonly Trial[] }): 
     playWords(createComparisonPlaylist({ ...trial, voiceId }, storage.getSettings().speed));
   };
 
-  if (missedTrials.length === 0)
-    return <Notice icon={Sparkles} title={t`You heard every word right`} />;
+  if (missedTrials.length === 0) {
+    return <Notice variant="success" icon={Sparkles} title={t`You heard every word right`} />;
+  }
   return (
     <ListCard title={t`Missed words`}>
       {missedTrials.map((trial) => (
@@ -65,7 +66,7 @@ function MissedRow({ trial, onPress }: { trial: Trial; onPress: () => void }): R
   const choice =
     trial.kind === 'sound' ? t`You chose the sound in “${word}”` : t`You chose “${word}”`;
   const voice = formatVoice(i18n, { name: trial.voiceName, accent: trial.voiceAccent });
-  const choiceStyle = { color: colors.text, backgroundColor: colors[SIDE_TONES[chosenSide].tint] };
+  const choiceStyle = { backgroundColor: colors[SIDE_TONES[chosenSide].tint] };
 
   return (
     <Touchable
@@ -80,9 +81,15 @@ function MissedRow({ trial, onPress }: { trial: Trial; onPress: () => void }): R
           side={trial.target}
           style={isTargetPlaying && { backgroundColor: colors[SIDE_TONES[trial.target].tint] }}
         />
-        <Text variant="caption" color="textMuted">
-          <NativeText style={isChoicePlaying && choiceStyle}>{choice}</NativeText> · {voice}
-        </Text>
+        {/* In one right-to-left text, the chosen word and the voice's name would swap places. */}
+        <Row style={styles.details}>
+          <Text variant="caption" style={isChoicePlaying && choiceStyle}>
+            {choice}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {voice}
+          </Text>
+        </Row>
       </Column>
       <View
         style={[
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm + 2,
   },
+  details: { alignSelf: 'stretch', flexWrap: 'wrap', columnGap: SPACING.sm },
   speaker: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -7,6 +7,7 @@ import { isTrialCorrect } from '../../domain/round';
 import type { RoundResult } from '../../domain/round';
 import { formatBorderName, formatFirstHearings } from '../../i18n/labels';
 import { ListCard } from '../../ui/card';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { Notice } from '../../ui/notice';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -21,6 +22,7 @@ interface ResultSummaryProps {
 
 export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode {
   const { i18n, t } = useLingui();
+  const { isShortWindow } = useLayoutMetrics();
   const firstHearings = result.trials.filter((trial) => trial.isFirstHearing);
   const changes = result.scoreChanges.flatMap((change) => {
     const border = catalog.findBorder(change.borderId);
@@ -29,7 +31,11 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
 
   return (
     <>
-      <Column gap="md" align="center" style={{ paddingTop: SPACING.lg }}>
+      <Column
+        gap={isShortWindow ? 'sm' : 'lg'}
+        align="center"
+        style={!isShortWindow && { paddingTop: SPACING.lg, paddingBottom: SPACING.xs }}
+      >
         <ScoreRing correctCount={result.correctCount} />
         <Column gap="xs">
           <Text variant="title" isCentered accessibilityRole="header">
@@ -60,6 +66,7 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
           return (
             <Notice
               key={border.id}
+              variant="success"
               icon={LockOpen}
               title={t`Quiz ABX unlocked`}
               body={t`For “${borderName}”, you can now match sounds without seeing the words.`}

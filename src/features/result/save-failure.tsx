@@ -12,7 +12,7 @@ export function SaveFailureNotice({ isDiskFull }: { readonly isDiskFull: boolean
   const { t } = useLingui();
   return (
     <Notice
-      isAlert
+      variant="alert"
       icon={TriangleAlert}
       title={t`Not saved yet`}
       body={

@@ -1,25 +1,40 @@
 import { useLingui } from '@lingui/react/macro';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { TRIALS_PER_ROUND } from '../../domain/round';
 import { useFormatters } from '../../i18n/formatters';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
+import { useMotionDuration } from '../../ui/motion';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 
-const STROKE_WIDTH = 12;
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 export function ScoreRing({ correctCount }: { readonly correctCount: number }): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const size = useLayoutMetrics().isShortWindow ? 132 : 152;
-  const radius = (size - STROKE_WIDTH) / 2;
+  const { isShortWindow } = useLayoutMetrics();
+  const size = isShortWindow ? 120 : 152;
+  const strokeWidth = isShortWindow ? 9 : 12;
+  const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: STROKE_WIDTH };
+  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth };
+  const fraction = useRisingFraction(correctCount / TRIALS_PER_ROUND);
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - fraction.get()),
+  }));
   const count = formatNumber(correctCount);
   const total = formatNumber(TRIALS_PER_ROUND);
 
@@ -34,18 +49,26 @@ export function ScoreRing({ correctCount }: { readonly correctCount: number }): 
         <Svg width={size} height={size} fill="none">
           <Circle {...circle} stroke={colors.divider} />
           {correctCount > 0 && (
-            <Circle
+            <AnimatedCircle
               {...circle}
-              stroke={colors.text}
+              stroke={correctCount === TRIALS_PER_ROUND ? colors.success : colors.text}
               strokeLinecap="round"
-              strokeDasharray={[(circumference * correctCount) / TRIALS_PER_ROUND, circumference]}
+              strokeDasharray={[circumference, circumference]}
+              animatedProps={arcProps}
             />
           )}
         </Svg>
       </View>
       <Row align="baseline" isLeftToRight>
-        <Text variant="figure">{count}</Text>
-        <Text variant="heading" color="textMuted" maxScale={1} style={styles.total}>
+        <Text variant="figure" style={isShortWindow && styles.smallCount}>
+          {count}
+        </Text>
+        <Text
+          variant={isShortWindow ? 'heading' : 'subtitle'}
+          color="textMuted"
+          maxScale={1}
+          style={styles.total}
+        >
           /{total}
         </Text>
       </Row>
@@ -53,9 +76,20 @@ export function ScoreRing({ correctCount }: { readonly correctCount: number }): 
   );
 }
 
+/** Returns a value that rises from 0 to finalFraction when the ring appears. */
+function useRisingFraction(finalFraction: number): SharedValue<number> {
+  const duration = useMotionDuration('long');
+  const fraction = useSharedValue(duration === 0 ? finalFraction : 0);
+  useEffect(() => {
+    fraction.set(withTiming(finalFraction, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [fraction, finalFraction, duration]);
+  return fraction;
+}
+
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at three o'clock.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  smallCount: { fontSize: 40 },
   total: { writingDirection: 'ltr' },
 });

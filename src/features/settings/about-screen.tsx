@@ -13,6 +13,9 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { APP_NAME, CREDITS } from './credits';
 
+// Keeps the leading "©" and years of an English notice in order in a right-to-left locale.
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 export function AboutScreen(): ReactNode {
   const { i18n, t } = useLingui();
   const version = Constants.expoConfig?.version ?? '';
@@ -35,7 +38,11 @@ export function AboutScreen(): ReactNode {
         />
         <ListCard title={t({ message: 'Credits', comment: 'Heading: acknowledgements.' })}>
           {CREDITS.map(({ name, purpose, notice }) => (
-            <ListRow key={name} title={name} subtitle={`${i18n._(purpose)}\n${notice}`} />
+            <ListRow
+              key={name}
+              title={name}
+              subtitle={`${i18n._(purpose)}\n${LEFT_TO_RIGHT_MARK}${notice}`}
+            />
           ))}
         </ListCard>
       </Column>

@@ -12,6 +12,7 @@ import { useFormatters } from '../../i18n/formatters';
 import type { BackupSummary } from '../../storage/backup-file';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { ListRow } from '../../ui/list-row';
 import { Message } from '../../ui/message';
 import { Notice } from '../../ui/notice';
@@ -56,7 +57,7 @@ export function BackupScreen(): ReactNode {
     >
       {errorText && (
         <Notice
-          isAlert
+          variant="alert"
           icon={CircleAlert}
           title={errorText}
           body={t`Your progress wasn’t changed.`}
@@ -92,6 +93,7 @@ interface PreviewViewProps {
 function PreviewView({ summary, onRestore, onCancel }: PreviewViewProps): ReactNode {
   const { t } = useLingui();
   const { formatNumber, formatDate } = useFormatters();
+  const { isLargeText } = useLayoutMetrics();
   const rows = [
     { title: t`Rounds in the file`, value: formatNumber(summary.roundCount) },
     { title: t`New to this phone`, value: formatNumber(summary.newRoundCount) },
@@ -115,10 +117,8 @@ function PreviewView({ summary, onRestore, onCancel }: PreviewViewProps): ReactN
       >
         <ListCard>
           {rows.map(({ title, value }) => (
-            <ListRow key={title} title={title}>
-              <Text color="textMuted" maxScale={1.3}>
-                {value}
-              </Text>
+            <ListRow key={title} title={title} subtitle={isLargeText ? value : undefined}>
+              {!isLargeText && <Text color="textMuted">{value}</Text>}
             </ListRow>
           ))}
         </ListCard>

@@ -68,7 +68,7 @@ export function ReminderRows(): ReactNode {
       {permission === 'denied' && (
         <View style={{ paddingBottom: SPACING.lg }}>
           <Notice
-            isAlert
+            variant="alert"
             icon={BellOff}
             title={t`Allow notifications in system settings`}
             action={{

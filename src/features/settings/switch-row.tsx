@@ -1,10 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services-context';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { ListRow } from '../../ui/list-row';
-import { Row } from '../../ui/stack';
-import { LIGHT_COLORS, useTheme } from '../../ui/theme';
+import { Column, Row } from '../../ui/stack';
+import { LIGHT_COLORS, SPACING, useTheme } from '../../ui/theme';
 
 interface SwitchRowProps extends ComponentProps<typeof ListRow> {
   readonly isOn: boolean;
@@ -23,26 +24,44 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const { Switch } = useServices();
+  const { isLargeText } = useLayoutMetrics();
+  // Beside two controls, large text would break within a word.
+  const isStacked = isLargeText && Boolean(children);
+  const Container = isStacked ? Column : Row;
   return (
-    <Row gap="md">
+    <Container gap={isStacked ? undefined : 'md'}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!isOn)}
-        style={{ flex: 1 }}
+        style={!isStacked && styles.text}
       >
         <ListRow {...row} />
       </Pressable>
-      {children}
-      <Switch
-        accessibilityLabel={accessibilityLabel ?? row.title}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={12}
-        trackColor={{ false: colors.outline, true: LIGHT_COLORS.sideA }}
-        thumbColor={LIGHT_COLORS.surface}
-        ios_backgroundColor={colors.outline}
-      />
-    </Row>
+      <Row
+        gap="md"
+        style={isStacked ? styles.stackedControls : Boolean(children) && styles.controls}
+      >
+        {children}
+        <Switch
+          accessibilityLabel={accessibilityLabel ?? row.title}
+          value={isOn}
+          onValueChange={onChange}
+          hitSlop={12}
+          trackColor={{ false: colors.outline, true: LIGHT_COLORS.sideA }}
+          thumbColor={LIGHT_COLORS.surface}
+          ios_backgroundColor={colors.outline}
+          // On iOS, the Switch's default alignSelf is flex-start.
+          style={styles.switch}
+        />
+      </Row>
+    </Container>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  controls: { paddingVertical: SPACING.sm },
+  stackedControls: { justifyContent: 'space-between', paddingBottom: SPACING.md },
+  switch: { alignSelf: 'center' },
+});

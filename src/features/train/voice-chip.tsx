@@ -28,7 +28,7 @@ export function VoiceChip({ voice, onPress }: VoiceChipProps): ReactNode {
       accessibilityLabel={`${voiceName}, ${hint}`}
       isDisabled={!onPress}
       onPress={() => onPress?.()}
-      style={styles.target}
+      style={[styles.target, onPress && styles.singleLineTarget]}
     >
       <Row gap="sm" style={[styles.chip, { backgroundColor: colors.neutralTint }]}>
         <Icon glyph={AudioLines} size={16} />
@@ -47,7 +47,9 @@ export function VoiceChip({ voice, onPress }: VoiceChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%', marginVertical: -6 },
+  target: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%' },
+  // Spaces the chip, not its 48-point target.
+  singleLineTarget: { marginVertical: -6 },
   chip: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADIUS.button },
   text: { flexShrink: 1 },
 });

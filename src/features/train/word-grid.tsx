@@ -6,6 +6,7 @@ import { SIDES } from '../../domain/border';
 import type { Border, WordPair } from '../../domain/border';
 import type { Accent } from '../../domain/voice';
 import { useIsPlaying } from '../../speech/speech-hooks';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADIUS, SIDE_TONES, SPACING, useTheme } from '../../ui/theme';
@@ -27,9 +28,12 @@ export const WordGrid = memo(function WordGrid({
   accent,
   onPress,
 }: WordGridProps): ReactNode {
+  const { isShortWindow, isLargeText } = useLayoutMetrics();
+  const isCompact = isShortWindow && !isLargeText;
+  const gap = isCompact ? 'xs' : 'sm';
   return (
-    <Column gap="sm" style={styles.grid}>
-      <Row gap="sm" isLeftToRight aria-hidden>
+    <Column gap={gap} style={styles.grid}>
+      <Row gap={gap} isLeftToRight aria-hidden>
         {SIDES.map((side) => (
           <Text
             key={side}
@@ -43,9 +47,16 @@ export const WordGrid = memo(function WordGrid({
         ))}
       </Row>
       {pairs.map((pair) => (
-        <Row key={pair.id} gap="sm" align="stretch" isLeftToRight style={styles.row}>
+        <Row key={pair.id} gap={gap} align="stretch" isLeftToRight style={styles.row}>
           {SIDES.map((side) => (
-            <WordCard key={side} pair={pair} side={side} accent={accent} onPress={onPress} />
+            <WordCard
+              key={side}
+              pair={pair}
+              side={side}
+              accent={accent}
+              isCompact={isCompact}
+              onPress={onPress}
+            />
           ))}
         </Row>
       ))}
@@ -53,9 +64,13 @@ export const WordGrid = memo(function WordGrid({
   );
 });
 
-type WordCardProps = TrainWord & Pick<WordGridProps, 'accent' | 'onPress'>;
+type WordCardProps = TrainWord &
+  Pick<WordGridProps, 'accent' | 'onPress'> & {
+    /** Puts the IPA beside the word, so that more rows fit above the controls. */
+    readonly isCompact: boolean;
+  };
 
-function WordCard({ pair, side, accent, onPress }: WordCardProps): ReactNode {
+function WordCard({ pair, side, accent, isCompact, onPress }: WordCardProps): ReactNode {
   const { colors } = useTheme();
   const isPlaying = useIsPlaying(getTrainWordKey({ pair, side }));
   const word = pair.words[side];
@@ -67,10 +82,10 @@ function WordCard({ pair, side, accent, onPress }: WordCardProps): ReactNode {
     <Touchable
       accessibilityLabel={word.text}
       onPress={() => onPress({ pair, side })}
-      style={[styles.card, stateStyle]}
+      style={[styles.card, isCompact && styles.compactCard, stateStyle]}
     >
-      <WordText word={word} side={side} />
-      <Text variant="ipa" color="textMuted" style={styles.ipa}>
+      <WordText variant={isCompact ? 'wordSmall' : 'word'} word={word} side={side} />
+      <Text variant="ipa" color="textMuted" style={isCompact ? styles.compactIpa : styles.ipa}>
         /{selectIpa(word.ipa, accent)}/
       </Text>
     </Touchable>
@@ -82,5 +97,13 @@ const styles = StyleSheet.create({
   symbol: { flex: 1 },
   row: { flexGrow: 1, maxHeight: 120 },
   card: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
+  compactCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
+    borderRadius: RADIUS.tile,
+  },
+  compactIpa: { fontSize: 14 },
   ipa: { marginBottom: SPACING.xs },
 });
