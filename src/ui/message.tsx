@@ -35,7 +35,7 @@ export function Message({ icon, title, body, children }: MessageProps): ReactNod
           <Icon glyph={icon} size={badgeSize * 0.4} />
         )}
       </View>
-      <Column gap="sm" style={!isLargeText && styles.text}>
+      <Column gap="sm" style={styles.text}>
         <Text
           variant={isShortWindow && !isLargeText ? 'subtitle' : 'title'}
           isCentered
@@ -56,7 +56,7 @@ export function Message({ icon, title, body, children }: MessageProps): ReactNod
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
-  text: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingHorizontal: SPACING.lg },
+  text: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   badge: {
     alignSelf: 'center',
     alignItems: 'center',

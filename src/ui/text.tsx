@@ -34,6 +34,7 @@ export function Text({
     <NativeText
       // getTextStyle applies the scale of AccessibilitySettings instead.
       allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         getTextStyle(variant, locale, Math.min(fontScale, maxScale)),
         { color: colors[color], writingDirection: isEnglish ? 'ltr' : getDirection(locale) },
