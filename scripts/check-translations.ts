@@ -26,7 +26,7 @@ function listTokens(message: CompiledMessage | string): Token[] {
 function getPluralForms([, type, options]: Token): Record<string, CompiledMessage> {
   if (type !== 'plural') return {};
   const forms = Object.entries(options as object).filter(([name]) => name !== 'offset');
-  return Object.fromEntries(forms) as Record<string, CompiledMessage>;
+  return Object.fromEntries(forms);
 }
 
 function findProblem(locale: string, source: string, translation: string): string | null {

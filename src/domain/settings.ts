@@ -4,7 +4,7 @@ export const MIN_SPEED = 0.8;
 export const MAX_SPEED = 1;
 export const SPEED_STEP = 0.05;
 
-export type VoiceRotation = 'round' | 'word';
+type VoiceRotation = 'round' | 'word';
 
 export interface Settings {
   readonly rotation: VoiceRotation;
@@ -45,4 +45,10 @@ export function normalizeSpeed(speed: number): number {
 export function parseReminderTime(reminderTime: string): { hour: number; minute: number } {
   const [hour = 0, minute = 0] = reminderTime.split(':').map(Number);
   return { hour, minute };
+}
+
+/** Returns reminderTime on a fixed January day, because daylight saving can skip an hour today. */
+export function getReminderDate(reminderTime: string): Date {
+  const { hour, minute } = parseReminderTime(reminderTime);
+  return new Date(2025, 0, 15, hour, minute);
 }

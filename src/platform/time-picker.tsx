@@ -1,36 +1,21 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
+import { getReminderDate } from '../domain/settings';
 import type { TimePickerProps } from '../services/components';
-import { Text } from '../ui/text';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useTheme } from '../ui/theme';
 import { padToTwoDigits } from './system-clock';
-
-/** Uses a fixed January day, because today can be one on which daylight saving skips an hour. */
-function parseTime(time: string): Date {
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(2025, 0, 15, hour, minute);
-}
 
 function formatTime(date: Date): string {
   return [date.getHours(), date.getMinutes()].map(padToTwoDigits).join(':');
 }
 
-function IosTimePicker({
-  time,
-  locale,
-  accessibilityLabel,
-  onChange,
-}: TimePickerProps): ReactElement {
-  const { colors } = useTheme();
+function IosTimePicker({ time, accessibilityLabel, onChange }: TimePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="time"
       display="compact"
-      value={parseTime(time)}
-      locale={locale}
-      accentColor={colors.text}
+      value={getReminderDate(time)}
       accessibilityLabel={accessibilityLabel}
       onValueChange={(_event, date) => onChange(formatTime(date))}
     />
@@ -39,16 +24,14 @@ function IosTimePicker({
 
 function AndroidTimePicker({
   time,
-  displayText,
   accessibilityLabel,
   onChange,
+  children,
 }: TimePickerProps): ReactElement {
-  const { colors } = useTheme();
-
   function openDialog(): void {
     DateTimePickerAndroid.open({
       mode: 'time',
-      value: parseTime(time),
+      value: getReminderDate(time),
       onValueChange: (_event, date) => onChange(formatTime(date)),
     });
   }
@@ -57,27 +40,13 @@ function AndroidTimePicker({
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={accessibilityLabel}
-      accessibilityValue={{ text: displayText }}
+      accessibilityValue={{ text: time }}
       onPress={openDialog}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor: colors.neutralTint },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => pressed && { opacity: 0.7 }}
     >
-      <Text variant="label">{displayText}</Text>
+      {children}
     </Pressable>
   );
 }
 
 export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.tile,
-  },
-  pressed: { opacity: 0.6 },
-});

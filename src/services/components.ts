@@ -1,13 +1,13 @@
 import type { EChartsCoreOption } from 'echarts/core';
+import type { ReactNode } from 'react';
 
 export interface TimePickerProps {
   /** "HH:mm". */
   readonly time: string;
-  /** time, formatted for the interface locale. */
-  readonly displayText: string;
-  readonly locale: string;
   readonly accessibilityLabel: string;
   readonly onChange: (time: string) => void;
+  /** The face of the button that opens Android's dialog. The iOS picker draws its own. */
+  readonly children: ReactNode;
 }
 
 export interface ChartProps {

@@ -18,7 +18,7 @@ export interface RoundSummary {
   readonly correctCount: number;
 }
 
-export interface BorderScores {
+interface BorderScores {
   /** Oldest first. */
   readonly scores: number[];
   readonly hasOlderScores: boolean;

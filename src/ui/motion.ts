@@ -1,8 +1,29 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing } from 'react-native';
+
 import { useAccessibilityState } from '../services/services-context';
 
-const MOTION_DURATIONS_MS = { short: 200, long: 300 } as const;
+const DURATION_MS = 200;
+const ENTRANCE_SCALE = 0.8;
 
-/** Returns the duration of an animation in ms, which is 0 with Reduce Motion. */
-export function useMotionDuration(length: keyof typeof MOTION_DURATIONS_MS): number {
-  return useAccessibilityState().isReduceMotionEnabled ? 0 : MOTION_DURATIONS_MS[length];
+/** Returns a value that eases to target on the UI thread, or jumps there with Reduce Motion. */
+export function useEasedValue(target: number, initialValue = target): Animated.Value {
+  const { isReduceMotionEnabled } = useAccessibilityState();
+  const [value] = useState(() => new Animated.Value(isReduceMotionEnabled ? target : initialValue));
+  useEffect(() => {
+    const animation = Animated.timing(value, {
+      toValue: target,
+      duration: isReduceMotionEnabled ? 0 : DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return animation.stop;
+  }, [value, target, isReduceMotionEnabled]);
+  return value;
+}
+
+/** Returns the style of an Animated.View that grows into place when it mounts. */
+export function useEntranceStyle(): { transform: { scale: Animated.Value }[] } {
+  return { transform: [{ scale: useEasedValue(1, ENTRANCE_SCALE) }] };
 }

@@ -63,7 +63,7 @@ export function NextStepCard({ step, onStart }: NextStepCardProps): ReactNode {
           title={t`Add more voices`}
           subtitle={t`Hearing several speakers helps you understand real people.`}
           onPress={() => {
-            updateSettings({ hasTakenVoicesStep: true });
+            void updateSettings({ hasTakenVoicesStep: true });
             onStart('/settings/voices');
           }}
         />

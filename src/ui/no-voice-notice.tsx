@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 
-import { canVoiceSpeakBorder } from '../domain/voice';
+import { ACCENTS, canVoiceSpeakBorder } from '../domain/voice';
 import { formatVoice } from '../i18n/labels';
 import { useVoices } from '../storage/store-hooks';
 import { Notice } from './notice';
@@ -20,7 +21,7 @@ export function useMissingVoiceHelp(borderIds: readonly string[]): MissingVoiceH
   const { i18n, t } = useLingui();
   const setVoiceEnabled = useSetVoiceEnabled();
   const voices = useVoices().filter((voice) => voice.isAvailable);
-  const offeredVoice = voices.find(
+  const offeredVoice = sortBy(voices, [(voice) => ACCENTS.indexOf(voice.accent)]).find(
     (voice) => !voice.isEnabled && borderIds.every((id) => canVoiceSpeakBorder(voice, id)),
   );
   const voiceName = offeredVoice ? formatVoice(i18n, offeredVoice) : '';
@@ -31,7 +32,7 @@ export function useMissingVoiceHelp(borderIds: readonly string[]): MissingVoiceH
       ? t`The voices you have turned on don’t say these two sounds differently enough.`
       : t`All voices are turned off.`,
     action: offeredVoice
-      ? { label: t`Turn on ${voiceName}`, onPress: () => setVoiceEnabled(offeredVoice, true) }
+      ? { label: t`Turn on ${voiceName}`, onPress: () => void setVoiceEnabled(offeredVoice, true) }
       : { label: t`Add more voices`, onPress: () => router.navigate('/settings/add-voices') },
   };
 }

@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../services/services-context';
 import { Button } from './button';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -46,11 +48,16 @@ export function Notice({
   const { isLargeText } = useLayoutMetrics();
   const palette = NOTICE_COLORS[variant];
   const isAlert = variant === 'alert';
+  const { announce } = useServices().accessibilitySettings;
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAlert) void announce(title);
+  }, [isAlert, title, announce]);
+
   return (
     <Column
       gap="md"
       role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
       style={[
         styles.notice,
         { backgroundColor: colors[palette.background], borderColor: colors[palette.border] },

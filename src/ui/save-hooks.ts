@@ -23,23 +23,23 @@ export function useReportSaveError(): (error: unknown) => void {
   );
 }
 
-export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+/** The returned function reports a failure to the learner, and never rejects. */
+export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<void> {
   const storage = useStorage();
   const reportSaveError = useReportSaveError();
   return useCallback(
-    (changes) => void storage.updateSettings(changes).catch(reportSaveError),
+    (changes) => storage.updateSettings(changes).catch(reportSaveError),
     [storage, reportSaveError],
   );
 }
 
-export function useSetVoiceEnabled(): (voice: Voice, isEnabled: boolean) => void {
+export function useSetVoiceEnabled(): (voice: Voice, isEnabled: boolean) => Promise<void> {
   const storage = useStorage();
   const reportSaveError = useReportSaveError();
-  return ({ talkerId }, isEnabled) => {
+  return ({ talkerId }, isEnabled) =>
     storage
       .updateVoices((voices) =>
         voices.map((voice) => (voice.talkerId === talkerId ? { ...voice, isEnabled } : voice)),
       )
       .catch(reportSaveError);
-  };
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { MAX_SPEED, MIN_SPEED, normalizeSpeed, SPEED_STEP } from '../domain/settings';
 import { useFormatters } from '../i18n/formatters';
 import { Icon } from './icon';
-import { Row } from './stack';
+import { Column, Row } from './stack';
 import { Text } from './text';
 import { TOUCH_TARGET_SIZE, useTheme } from './theme';
 
@@ -18,26 +18,38 @@ interface SpeedSliderProps {
 export function SpeedSlider({ accessibilityLabel, speed, onChange }: SpeedSliderProps): ReactNode {
   const { colors } = useTheme();
   const speedText = useFormatters().formatSpeed(speed);
+  // The native slider reports no value to a screen reader, so the row is the adjustable element.
   return (
-    <Row gap="md" isLeftToRight>
+    <Row
+      gap="md"
+      isLeftToRight
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={accessibilityLabel}
+      aria-valuemin={MIN_SPEED * 100}
+      aria-valuemax={MAX_SPEED * 100}
+      aria-valuenow={Math.round(speed * 100)}
+      aria-valuetext={speedText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onChange(normalizeSpeed(speed + (actionName === 'increment' ? SPEED_STEP : -SPEED_STEP)))
+      }
+    >
       <Icon glyph={Turtle} color="textMuted" />
-      <Slider
-        accessibilityLabel={accessibilityLabel}
-        aria-valuemin={MIN_SPEED * 100}
-        aria-valuemax={MAX_SPEED * 100}
-        aria-valuenow={Math.round(speed * 100)}
-        aria-valuetext={speedText}
-        minimumValue={MIN_SPEED}
-        maximumValue={MAX_SPEED}
-        step={SPEED_STEP}
-        value={speed}
-        tapToSeek
-        onValueChange={(value) => onChange(normalizeSpeed(value))}
-        minimumTrackTintColor={colors.text}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.text}
-        style={{ flex: 1, height: TOUCH_TARGET_SIZE }}
-      />
+      <Column isFlexible aria-hidden>
+        <Slider
+          minimumValue={MIN_SPEED}
+          maximumValue={MAX_SPEED}
+          step={SPEED_STEP}
+          value={speed}
+          tapToSeek
+          onValueChange={(value) => onChange(normalizeSpeed(value))}
+          minimumTrackTintColor={colors.text}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.text}
+          style={{ height: TOUCH_TARGET_SIZE }}
+        />
+      </Column>
       <Text
         variant="captionStrong"
         aria-hidden

@@ -1,12 +1,8 @@
-import { setupI18n } from '@lingui/core';
-import { I18nProvider } from '@lingui/react';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createAccessibilitySettings } from '../../src/platform/accessibility-settings';
 import { TimePicker } from '../../src/platform/time-picker';
-import { ServicesContext } from '../../src/services/services-context';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -16,24 +12,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 /** Returns the options that the native picker receives once it is open. */
 function openPicker(onChange) {
-  render(
-    <I18nProvider i18n={setupI18n({ locale: 'en', messages: { en: {} } })}>
-      <ServicesContext value={{ accessibilitySettings: createAccessibilitySettings() }}>
-        <TimePicker
-          time="19:30"
-          displayText="7:30 PM"
-          locale="en"
-          accessibilityLabel="Reminder time"
-          onChange={onChange}
-        />
-      </ServicesContext>
-    </I18nProvider>,
-  );
+  render(<TimePicker time="19:30" accessibilityLabel="Reminder time" onChange={onChange} />);
   if (Platform.OS === 'ios') return DateTimePicker.mock.lastCall[0];
 
-  fireEvent.press(
-    screen.getByRole('button', { name: 'Reminder time', value: { text: '7:30 PM' } }),
-  );
+  fireEvent.press(screen.getByRole('button', { name: 'Reminder time', value: { text: '19:30' } }));
   return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 

@@ -22,7 +22,7 @@ describe('ABX lock', () => {
   it('stays locked at exactly 70% and says that more is needed', async () => {
     await launchOnNewPhone(BORDER_URL, { rounds: createRounds(7) });
 
-    expect(getButton('Quiz ABX, Needs a little more than 70%')).toBeDisabled();
+    expect(getButton('Quiz ABX, Needs just over 70%')).toBeDisabled();
   });
 
   it('stays unlocked after the score drops', async () => {

@@ -36,6 +36,15 @@ beforeEach(async () => {
   clearPlayedSounds(phone);
 });
 
+it('holds the round when the headphones are unplugged between two words', async () => {
+  await pressButton('seat');
+
+  await performAction(() => phone.audioPlayer.interruptRoute());
+  await advanceTime(3000);
+
+  expect([getPlayedWords(phone), queryButton('Resume') !== null]).toEqual([[], true]);
+});
+
 describe('quitting', () => {
   it.each([
     ['the close button', () => pressButton('Quit round')],

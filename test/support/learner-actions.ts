@@ -25,7 +25,8 @@ export function toggleSwitch(label) {
 }
 
 export function moveSlider(label, value) {
-  return performAction(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+  const slider = screen.getByRole('adjustable', { name: label }).findByProps({ tapToSeek: true });
+  return performAction(() => slider.props.onValueChange(value));
 }
 
 export function respondToDialog(phone, isConfirmed) {

@@ -25,7 +25,7 @@ export function BorderActions({ border, isDisabled }: BorderActionsProps): React
   const threshold = useFormatters().formatPercentage(ABX_UNLOCK_SCORE);
   const lockText =
     computeBorderScore(recentAnswers) === ABX_UNLOCK_SCORE
-      ? t`Needs a little more than ${threshold}`
+      ? t`Needs just over ${threshold}`
       : t`Unlocks at ${threshold}`;
   const startQuiz = (mode: RoundMode): void =>
     router.navigate(getQuizHref({ mode, borderIds: [border.id] }));

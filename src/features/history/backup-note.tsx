@@ -25,7 +25,7 @@ export function BackupNote(): ReactNode {
         title={t`Keep a copy of your progress`}
         body={errorText ?? t`Your phone’s own backup leaves your progress out, to keep it private.`}
         action={{ label: t`Export a backup`, onPress: exportBackup }}
-        onDismiss={() => updateSettings({ isBackupNoteDismissed: true })}
+        onDismiss={() => void updateSettings({ isBackupNoteDismissed: true })}
       />
       {fraction !== null && <ProgressBar fraction={fraction} />}
     </>

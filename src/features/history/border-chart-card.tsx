@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import type { Border } from '../../domain/border';
@@ -31,6 +31,8 @@ export const BorderChartCard = memo(function BorderChartCard({
   const { data, hasFailed, retry } = useHistoryQuery(
     useCallback((history) => history.listBorderScores(border.id, limit), [border.id, limit]),
   );
+  // The cards appear a frame before their charts are drawn.
+  const scores = useDeferredValue(data?.scores);
   const score = computeBorderScore(recentAnswers);
   const { color } = BAND_TONES[getScoreBand(score)];
   const scoreText =
@@ -51,7 +53,7 @@ export const BorderChartCard = memo(function BorderChartCard({
         </Text>
       </Row>
       {hasFailed && <LoadFailureNotice onRetry={retry} />}
-      {score !== null && !hasFailed && <ScoreChart scores={data?.scores} color={color} />}
+      {score !== null && !hasFailed && <ScoreChart scores={scores} color={color} />}
       {data?.hasOlderScores && (
         <Button isCompact label={t`Show older rounds`} onPress={() => setLimit(limit * 4)} />
       )}

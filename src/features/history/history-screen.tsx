@@ -73,5 +73,6 @@ function EmptyHistory(): ReactNode {
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
   emptyText: { maxWidth: 260 },
-  emptyAction: { minWidth: 200 },
+  // Without an exact width, Yoga gives the button all the free height.
+  emptyAction: { width: 240 },
 });

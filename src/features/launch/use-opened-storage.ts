@@ -30,14 +30,19 @@ export function useOpenedStorage(): { state: StorageState; reopenStorage: () => 
   );
   useEffect(() => void reopenStorage(), [reopenStorage]);
 
+  // Android can recreate the activity, and with it this tree, in the same process.
+  useEffect(() => {
+    if (state.status === 'open') return () => void state.storage.close().catch(console.warn);
+  }, [state]);
+
   useEffect(() => {
     if (state.status !== 'open' || !isForeground) return;
     // Startup reads too little to notice all damage. It is reported once, so that a learner who
     // chooses Try again can still use and export what is readable.
-    const reportDamage = async (error: unknown): Promise<void> => {
+    const reportDamage = (error: unknown): void => {
       if (!hasStorageErrorReason(error, 'unreadable') || hasReportedDamage.current) throw error;
       hasReportedDamage.current = true;
-      await state.storage.close().finally(() => setState({ status: 'failed', error }));
+      setState({ status: 'failed', error });
     };
     const timer = setTimeout(() => {
       state.storage.takeDailySnapshot().catch(reportDamage).catch(console.warn);

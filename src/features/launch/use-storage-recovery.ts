@@ -55,7 +55,7 @@ export function useStorageRecovery(reopenStorage: () => Promise<void>): StorageR
     const roundCount = backup.rounds.length;
     const isConfirmed = await dialogs.confirm({
       title: t`Restore this backup?`,
-      message: t`This backup holds ${plural(roundCount, { one: '# round', other: '# rounds' })}`,
+      message: t`This backup holds ${plural(roundCount, { one: '# round', other: '# rounds' })}.`,
       confirmLabel: t`Restore`,
       cancelLabel: t`Cancel`,
     });

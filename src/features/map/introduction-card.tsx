@@ -22,7 +22,7 @@ export function IntroductionCard(): ReactNode {
       icon={Headphones}
       title={t`Learn to hear the difference`}
       body={t`Each tile is a border: two English vowels that are easy to mix up. Listen, take a short quiz, and the tile takes the color of your score. Headphones help.`}
-      onDismiss={() => updateSettings({ isOnboarded: true })}
+      onDismiss={() => void updateSettings({ isOnboarded: true })}
     />
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import { useMotionDuration } from '../../ui/motion';
+import { useEasedValue } from '../../ui/motion';
 import { RADIUS, useTheme } from '../../ui/theme';
 import type { Tone } from '../../ui/theme';
-
-const ENTRANCE_KEYFRAMES = { from: { opacity: 0.4, transform: [{ scale: 0.8 }] } };
 
 interface HaloCircleProps {
   readonly size: number;
@@ -14,8 +11,6 @@ interface HaloCircleProps {
   readonly tone: Tone;
   /** The halo's diameter as a fraction of size. */
   readonly haloScale: number;
-  /** Grows into place when it mounts. */
-  readonly hasEntrance?: boolean;
   readonly children: ReactNode;
 }
 
@@ -25,34 +20,19 @@ export function HaloCircle({
   coreSize,
   tone,
   haloScale,
-  hasEntrance = false,
   children,
 }: HaloCircleProps): ReactNode {
   const { colors } = useTheme();
-  const durationMs = useMotionDuration('short');
+  const scale = useEasedValue(haloScale);
   return (
-    <Animated.View
-      style={[
-        styles.circle,
-        { width: size, height: size },
-        hasEntrance &&
-          durationMs > 0 && {
-            animationName: ENTRANCE_KEYFRAMES,
-            animationDuration: durationMs,
-            animationTimingFunction: 'ease-out',
-          },
-      ]}
-    >
+    <View style={[styles.circle, { width: size, height: size }]}>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
           {
             borderRadius: RADIUS.round,
             backgroundColor: colors[tone.tint],
-            transform: [{ scale: haloScale }],
-            transitionProperty: 'transform',
-            transitionDuration: durationMs,
-            transitionTimingFunction: 'ease-out',
+            transform: [{ scale }],
           },
         ]}
       />
@@ -64,7 +44,7 @@ export function HaloCircle({
       >
         {children}
       </View>
-    </Animated.View>
+    </View>
   );
 }
 

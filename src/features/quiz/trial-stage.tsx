@@ -3,13 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { isTrialCorrect } from '../../domain/round';
 import type { Trial } from '../../domain/round';
 import type { StimulusKey } from '../../round/trial-playlists';
 import { useIsPlaying } from '../../speech/speech-hooks';
 import { Icon } from '../../ui/icon';
+import { useEntranceStyle } from '../../ui/motion';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { getAnswerTone } from '../../ui/theme';
@@ -103,17 +104,22 @@ function Letter({ letter, stimulusKey, size, isReplayable, onReplay }: LetterPro
 
 function Verdict({ isCorrect, size }: { isCorrect: boolean; size: number }): ReactNode {
   const { t } = useLingui();
+  const entranceStyle = useEntranceStyle();
   return (
-    <View accessible role="img" aria-label={isCorrect ? t`Correct` : t`Wrong`}>
+    <Animated.View
+      style={entranceStyle}
+      accessible
+      role="img"
+      aria-label={isCorrect ? t`Correct` : t`Wrong`}
+    >
       <HaloCircle
         size={size}
         coreSize={size * CORE_RATIO}
         tone={getAnswerTone(isCorrect)}
         haloScale={1}
-        hasEntrance
       >
         <Icon glyph={isCorrect ? Check : X} size={size / 3.5} color="background" />
       </HaloCircle>
-    </View>
+    </Animated.View>
   );
 }

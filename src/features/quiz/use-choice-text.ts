@@ -38,7 +38,8 @@ export function useChoiceText(trial: Trial, side: Side, letter: string): ChoiceT
     const title = t({ message: `Matched ${letter}`, comment: 'X matched reference A, or B.' });
     // The blank keeps the line's height, and the word stays hidden until the answer.
     const subtitle = trial.answer === null ? ' ' : word;
-    return { label: title, title, subtitle, isEnglish: false, subtitleStyle: KEYWORD_STYLE };
+    const label = trial.answer === null ? title : `${title}, ${word}`;
+    return { label, title, subtitle, isEnglish: false, subtitleStyle: KEYWORD_STYLE };
   }
 
   const sound = catalog.findBorder(trial.borderId)?.sounds[side];

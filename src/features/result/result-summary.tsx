@@ -28,6 +28,7 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
     const border = catalog.findBorder(change.borderId);
     return border ? [{ change, border }] : [];
   });
+  const hasUnscoredBorder = changes.some(({ change }) => change.scoreAfter === null);
 
   return (
     <>
@@ -53,7 +54,9 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
         </Column>
       </Column>
       {changes.length > 0 && (
-        <ListCard>
+        <ListCard
+          title={hasUnscoredBorder ? t`A border gets its score after 10 answers` : undefined}
+        >
           {changes.map((row) => (
             <ScoreChangeRow key={row.border.id} {...row} />
           ))}

@@ -9,6 +9,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { formatAnswerProgress, formatBorderName } from '../../i18n/labels';
 import { BorderLabel } from '../../ui/border-label';
 import { Icon } from '../../ui/icon';
+import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { ScorePill } from '../../ui/score-pill';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -22,6 +23,8 @@ interface ScoreChangeRowProps {
 export function ScoreChangeRow({ border, change }: ScoreChangeRowProps): ReactNode {
   const { i18n, t } = useLingui();
   const { formatPercentage } = useFormatters();
+  const { isNarrowWindow, isLargeText } = useLayoutMetrics();
+  const hasRoomForInlineLabel = !isNarrowWindow && !isLargeText;
   const { scoreBefore, scoreAfter } = change;
   const before = scoreBefore === null ? '—' : formatPercentage(scoreBefore);
   const after =
@@ -39,7 +42,7 @@ export function ScoreChangeRow({ border, change }: ScoreChangeRowProps): ReactNo
       aria-label={`${formatBorderName(i18n, border)}, ${scoreAfter === null ? after : changeText}`}
       style={styles.row}
     >
-      <BorderLabel border={border} />
+      <BorderLabel border={border} isInline={scoreAfter === null && hasRoomForInlineLabel} />
       {scoreAfter === null ? (
         <Text variant="captionStrong" color="textMuted">
           {after}
@@ -55,4 +58,4 @@ export function ScoreChangeRow({ border, change }: ScoreChangeRowProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ row: { flexWrap: 'wrap', paddingVertical: SPACING.sm + 2 } });
+const styles = StyleSheet.create({ row: { flexWrap: 'wrap', paddingVertical: SPACING.sm } });

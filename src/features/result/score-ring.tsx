@@ -1,25 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { TRIALS_PER_ROUND } from '../../domain/round';
 import { useFormatters } from '../../i18n/formatters';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
-import { useMotionDuration } from '../../ui/motion';
+import { useEntranceStyle } from '../../ui/motion';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 export function ScoreRing({ correctCount }: { readonly correctCount: number }): ReactNode {
   const { t } = useLingui();
@@ -31,30 +21,26 @@ export function ScoreRing({ correctCount }: { readonly correctCount: number }): 
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth };
-  const fraction = useRisingFraction(correctCount / TRIALS_PER_ROUND);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - fraction.get()),
-  }));
+  const entranceStyle = useEntranceStyle();
   const count = formatNumber(correctCount);
   const total = formatNumber(TRIALS_PER_ROUND);
 
   return (
-    <View
+    <Animated.View
       accessible
       role="img"
       aria-label={t`${count} of ${total} correct`}
-      style={[styles.ring, { width: size, height: size }]}
+      style={[styles.ring, { width: size, height: size }, entranceStyle]}
     >
       <View style={styles.drawing}>
         <Svg width={size} height={size} fill="none">
           <Circle {...circle} stroke={colors.divider} />
           {correctCount > 0 && (
-            <AnimatedCircle
+            <Circle
               {...circle}
               stroke={correctCount === TRIALS_PER_ROUND ? colors.success : colors.text}
               strokeLinecap="round"
-              strokeDasharray={[circumference, circumference]}
-              animatedProps={arcProps}
+              strokeDasharray={[(circumference * correctCount) / TRIALS_PER_ROUND, circumference]}
             />
           )}
         </Svg>
@@ -72,18 +58,8 @@ export function ScoreRing({ correctCount }: { readonly correctCount: number }): 
           /{total}
         </Text>
       </Row>
-    </View>
+    </Animated.View>
   );
-}
-
-/** Returns a value that rises from 0 to finalFraction when the ring appears. */
-function useRisingFraction(finalFraction: number): SharedValue<number> {
-  const duration = useMotionDuration('long');
-  const fraction = useSharedValue(duration === 0 ? finalFraction : 0);
-  useEffect(() => {
-    fraction.set(withTiming(finalFraction, { duration, easing: Easing.out(Easing.cubic) }));
-  }, [fraction, finalFraction, duration]);
-  return fraction;
 }
 
 const styles = StyleSheet.create({

@@ -36,7 +36,7 @@ export function LanguageScreen(): ReactNode {
             accessibilityRole="radio"
             accessibilityLabel={title}
             isSelected={value === preference}
-            onPress={() => updateSettings({ locale: value })}
+            onPress={() => void updateSettings({ locale: value })}
           >
             <ListRow title={title} subtitle={subtitle}>
               {value === preference && <Icon glyph={Check} />}

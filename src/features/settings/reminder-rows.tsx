@@ -2,41 +2,44 @@ import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { parseReminderTime } from '../../domain/settings';
+import { getReminderDate } from '../../domain/settings';
 import { useFormatters } from '../../i18n/formatters';
-import { useServices } from '../../services/services-context';
-import { useStorage } from '../../storage/storage-context';
+import { useIsForeground, useServices } from '../../services/services-context';
 import { useSetting } from '../../storage/store-hooks';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
-import { useReportSaveError, useUpdateSettings } from '../../ui/save-hooks';
-import { SPACING } from '../../ui/theme';
+import { useUpdateSettings } from '../../ui/save-hooks';
+import { Text } from '../../ui/text';
+import { SPACING, TOUCH_TARGET_SIZE, useTheme } from '../../ui/theme';
 import { SwitchRow } from './switch-row';
 
 /** Edits the reminder settings. ReminderSync schedules the notification from them. */
 export function ReminderRows(): ReactNode {
-  const { i18n, t } = useLingui();
-  const { reminderScheduler, systemSettings, TimePicker } = useServices();
-  const { formatTime } = useFormatters();
+  const { t } = useLingui();
+  const { reminderScheduler, systemSettings } = useServices();
   const isEnabled = useSetting('isReminderEnabled');
-  const time = useSetting('reminderTime');
-  const storage = useStorage();
+  const isForeground = useIsForeground();
   const updateSettings = useUpdateSettings();
-  const reportSaveError = useReportSaveError();
-  const [permission, setPermission] = useState<'asking' | 'denied' | null>(null);
-  const { hour, minute } = parseReminderTime(time);
+  const [isDenied, setIsDenied] = useState(false);
+
+  // The learner can grant the permission in the system settings and come back.
+  useEffect(() => {
+    if (!isForeground) return;
+    reminderScheduler.hasPermission().then((isGranted) => {
+      if (isGranted) setIsDenied(false);
+    }, console.warn);
+  }, [isForeground, reminderScheduler]);
 
   const enableReminder = async (): Promise<void> => {
-    setPermission('asking');
     const isGranted = await reminderScheduler
       .requestPermission(t`Daily reminder`)
       .catch(() => false);
-    if (isGranted) await storage.updateSettings({ isReminderEnabled: true }).catch(reportSaveError);
-    setPermission(isGranted ? null : 'denied');
+    setIsDenied(!isGranted);
+    if (isGranted) await updateSettings({ isReminderEnabled: true });
   };
 
   return (
@@ -44,28 +47,13 @@ export function ReminderRows(): ReactNode {
       <SwitchRow
         icon={Bell}
         title={t`Daily reminder`}
-        isOn={isEnabled || permission === 'asking'}
-        onChange={(isOn) => {
-          if (isOn) void enableReminder();
-          else updateSettings({ isReminderEnabled: false });
-        }}
+        isOn={isEnabled}
+        onChange={(isOn) =>
+          isOn ? enableReminder() : updateSettings({ isReminderEnabled: false })
+        }
       />
-      {isEnabled && (
-        <ListRow
-          icon={Clock}
-          title={t({ message: 'Time', comment: 'Time of day of the reminder.' })}
-        >
-          <TimePicker
-            time={time}
-            // No time zone skips an hour on this date.
-            displayText={formatTime(new Date(2025, 0, 15, hour, minute))}
-            locale={i18n.locale}
-            accessibilityLabel={t`Reminder time`}
-            onChange={(reminderTime) => updateSettings({ reminderTime })}
-          />
-        </ListRow>
-      )}
-      {permission === 'denied' && (
+      {isEnabled && <ReminderTimeRow />}
+      {isDenied && (
         <View style={{ paddingBottom: SPACING.lg }}>
           <Notice
             variant="alert"
@@ -81,3 +69,34 @@ export function ReminderRows(): ReactNode {
     </>
   );
 }
+
+function ReminderTimeRow(): ReactNode {
+  const { t } = useLingui();
+  const { TimePicker } = useServices();
+  const { colors } = useTheme();
+  const { formatTime } = useFormatters();
+  const time = useSetting('reminderTime');
+  const updateSettings = useUpdateSettings();
+  return (
+    <ListRow icon={Clock} title={t({ message: 'Time', comment: 'Time of day of the reminder.' })}>
+      <TimePicker
+        time={time}
+        accessibilityLabel={t`Reminder time`}
+        onChange={(reminderTime) => void updateSettings({ reminderTime })}
+      >
+        <View style={[styles.time, { backgroundColor: colors.neutralTint }]}>
+          <Text variant="label">{formatTime(getReminderDate(time))}</Text>
+        </View>
+      </TimePicker>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: SPACING.md,
+  },
+});

@@ -27,7 +27,7 @@ export function ReminderSync(): null {
     if (!isForeground) return;
     const turnOff = (explanation: string): void => {
       showToast(explanation);
-      updateSettings({ isReminderEnabled: false });
+      void updateSettings({ isReminderEnabled: false });
     };
     const synchronize = async (): Promise<void> => {
       if (!isEnabled) return reminderScheduler.cancel();

@@ -34,7 +34,12 @@ export function SpeechSection(): ReactNode {
         onPress={() => router.navigate('/settings/voices')}
       />
       <Column gap="sm" style={styles.rotation}>
-        <Text variant="label">{t`Change the voice`}</Text>
+        <Text variant="label">
+          {t({
+            message: 'Change the voice',
+            comment: 'Label above "Every round" and "Every word".',
+          })}
+        </Text>
         <SegmentedControl
           accessibilityLabel={t`Change the voice`}
           options={[
@@ -42,7 +47,7 @@ export function SpeechSection(): ReactNode {
             { value: 'word', label: t`Every word` },
           ]}
           value={rotation}
-          onChange={(value) => updateSettings({ rotation: value })}
+          onChange={(value) => void updateSettings({ rotation: value })}
         />
       </Column>
       <Column style={styles.speed}>
@@ -50,7 +55,7 @@ export function SpeechSection(): ReactNode {
         <SpeedSlider
           accessibilityLabel={t`Default speed`}
           speed={speed}
-          onChange={(value) => updateSettings({ speed: value })}
+          onChange={(value) => void updateSettings({ speed: value })}
         />
       </Column>
     </ListCard>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
@@ -11,7 +12,8 @@ interface SwitchRowProps extends ComponentProps<typeof ListRow> {
   readonly isOn: boolean;
   /** Defaults to title. */
   readonly accessibilityLabel?: string;
-  readonly onChange: (isOn: boolean) => void;
+  /** Resolves once isOn holds the outcome. Never rejects. */
+  readonly onChange: (isOn: boolean) => Promise<void>;
 }
 
 /** A row with the platform's switch. The row's text extends the switch's touch target. */
@@ -28,12 +30,21 @@ export function SwitchRow({
   // Beside two controls, large text would break within a word.
   const isStacked = isLargeText && Boolean(children);
   const Container = isStacked ? Column : Row;
+
+  // The native switch snaps back unless its value follows at once, ahead of the write.
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  const value = pendingValue ?? isOn;
+  const changeValue = (nextValue: boolean): void => {
+    setPendingValue(nextValue);
+    void onChange(nextValue).then(() => setPendingValue(null));
+  };
+
   return (
     <Container gap={isStacked ? undefined : 'md'}>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => onChange(!isOn)}
+        onPress={() => changeValue(!value)}
         style={!isStacked && styles.text}
       >
         <ListRow {...row} />
@@ -45,8 +56,8 @@ export function SwitchRow({
         {children}
         <Switch
           accessibilityLabel={accessibilityLabel ?? row.title}
-          value={isOn}
-          onValueChange={onChange}
+          value={value}
+          onValueChange={changeValue}
           hitSlop={12}
           trackColor={{ false: colors.outline, true: LIGHT_COLORS.sideA }}
           thumbColor={LIGHT_COLORS.surface}

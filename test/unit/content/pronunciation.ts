@@ -92,7 +92,7 @@ export function countSyllablesBeforeTarget(pronunciation) {
 }
 
 /** Returns the symbols with "_" for the target vowel: "SH _ P" for both ship and sheep. */
-export function formatFrame(pronunciation) {
+function formatFrame(pronunciation) {
   const targetIndex = findTargetIndex(pronunciation);
   return pronunciation.map(({ symbol }, index) => (index === targetIndex ? '_' : symbol)).join(' ');
 }

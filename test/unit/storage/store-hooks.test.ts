@@ -35,7 +35,7 @@ const HOOKS = {
   otherBorder: function useOtherBorder() {
     return useBorderProgress(OTHER_BORDER_ID);
   },
-  activeRound: useActiveRound,
+  activeRound: () => useActiveRound(true),
 };
 
 /** Mounts one component per hook, and returns the renders that write causes. */
