@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { createContext, useCallback, useSyncExternalStore } from 'react';
 
 import { catalog } from '../content/catalog';
@@ -6,6 +5,7 @@ import type { RoundRequest } from '../domain/round';
 import { planNextStep } from '../domain/study-plan';
 import type { StudyStep } from '../domain/study-plan';
 import { useIsForeground, useServices } from '../services/services-context';
+import { useEffectWhileFocused } from '../services/use-effect-while-focused';
 import { useRequiredContext } from '../services/use-required-context';
 import { useProgress, useSetting, useVoices } from '../storage/store-hooks';
 import type { UnsavedResult } from './result-saver';
@@ -46,7 +46,7 @@ export function usePrefetchRounds(requests: readonly RoundRequest[]): void {
   // Compared by value, so that a render with equal requests does not restart the work.
   const requestsJson = JSON.stringify(requests);
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (!isForeground) return;
       const controller = new AbortController();

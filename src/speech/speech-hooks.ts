@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { createContext, useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { selectEligibleVoices } from '../domain/voice';
 import type { Voice } from '../domain/voice';
 import { useIsForeground, useServices } from '../services/services-context';
+import { useEffectWhileFocused } from '../services/use-effect-while-focused';
 import { useRequiredContext } from '../services/use-required-context';
 import { useVoices } from '../storage/store-hooks';
 import type { Speech } from './speech';
@@ -27,7 +27,7 @@ export function useIsPlaying(key: string): boolean {
 
 export function useStopPlaybackOnBlur(): void {
   const { player } = useSpeech();
-  useFocusEffect(useCallback(() => () => player.stopPlayback(), [player]));
+  useEffectWhileFocused(useCallback(() => () => player.stopPlayback(), [player]));
 }
 
 /** Keeps the audio route open while the screen is in front. */
@@ -36,7 +36,7 @@ export function useOpenAudioRoute(): void {
   const { clipCache, player } = useSpeech();
   const isForeground = useIsForeground();
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (!isForeground) return;
       const pendingRelease = clipCache

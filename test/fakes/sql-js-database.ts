@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import type { SqlJsStatic } from 'sql.js';
 
 import type { Database, DatabaseProvider, SqlValue } from '../../src/services/database';
@@ -77,6 +78,7 @@ function openDatabase(
   };
 }
 
+/** Settles in a later task, as expo-sqlite does, so that a write does not delay the current frame. */
 function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return Promise.resolve().then(operation);
+  return delay(0).then(operation);
 }

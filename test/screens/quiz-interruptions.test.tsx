@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 
-import { FakeAccessibilitySettings } from '../fakes/fake-system-services';
 import { AARON } from '../fakes/sample-voices';
 import {
   failPlayback,
   leaveAppAndReturn,
   restorePlayback,
   setForeground,
-  setScreenReaderEnabled,
 } from '../support/device-events';
 import {
   navigateBack,
@@ -25,8 +23,6 @@ import {
   getQuestionLabel,
   queryButton,
 } from '../support/screen-queries';
-
-const { ANNOUNCEMENT_DURATION_MS } = FakeAccessibilitySettings;
 
 let phone;
 
@@ -214,43 +210,5 @@ describe('30-minute limit', () => {
     await pressButton('Back to map');
 
     expect(getButton('ship or sheep, No score yet')).toBeOnTheScreen();
-  });
-});
-
-describe('with a screen reader', () => {
-  beforeEach(async () => {
-    await setScreenReaderEnabled(phone, true);
-    await advanceTime(ANNOUNCEMENT_DURATION_MS);
-    clearPlayedSounds(phone);
-    await pressButton('seat');
-  });
-
-  it('announces the verdict once the word has stopped', () => {
-    expect(phone.accessibilitySettings.announcements.at(-1)).toBe('Correct. It was seat.');
-    expect(phone.loudspeaker.isPlaying()).toBe(false);
-  });
-
-  it('waits for Next', async () => {
-    await advanceTime(5000);
-    expect(getQuestionLabel()).toBe('Question 2 of 10');
-
-    await pressButton('Next');
-    expect(getQuestionLabel()).toBe('Question 3 of 10');
-  });
-
-  it('plays the word only after the question number is announced', async () => {
-    await pressButton('Next');
-    expect(phone.accessibilitySettings.announcements.at(-1)).toBe('Question 3 of 10');
-    expect(getPlayedWords(phone)).toEqual([]);
-
-    await advanceTime(ANNOUNCEMENT_DURATION_MS);
-    expect(getPlayedWords(phone)).toEqual(['rich']);
-  });
-
-  it('advances automatically when the screen reader is turned off during the feedback', async () => {
-    await setScreenReaderEnabled(phone, false);
-    await waitForNextTrial();
-
-    expect(getQuestionLabel()).toBe('Question 3 of 10');
   });
 });

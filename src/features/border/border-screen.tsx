@@ -1,9 +1,6 @@
-import { useLingui } from '@lingui/react';
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Border } from '../../domain/border';
-import { GROUP_TITLES } from '../../i18n/labels';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { NoVoiceNotice } from '../../ui/no-voice-notice';
 import { Screen } from '../../ui/screen';
@@ -16,13 +13,11 @@ import { useBorderDetail } from './use-border-detail';
 import { VowelChart } from './vowel-chart';
 
 export function BorderScreen({ border }: { readonly border: Border }): ReactNode {
-  const { i18n } = useLingui();
   // On a short window the chart goes last, so that the score shows without scrolling.
   const { isShortWindow } = useLayoutMetrics();
   const { hasEligibleVoice, hasNewWords, playKeyword } = useBorderDetail(border);
   return (
     <Screen bar="header" footer={<BorderActions border={border} isDisabled={!hasEligibleVoice} />}>
-      <Stack.Screen options={{ title: i18n._(GROUP_TITLES[border.group]) }} />
       {!hasEligibleVoice && <NoVoiceNotice borderId={border.id} />}
       <EqualColumns isLeftToRight>
         <SoundCard border={border} side="A" isDisabled={!hasEligibleVoice} onPress={playKeyword} />

@@ -1,7 +1,10 @@
+import type { I18n } from '@lingui/core';
 import { useLingui } from '@lingui/react/macro';
 import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { catalog } from '../../content/catalog';
+import { GROUP_TITLES } from '../../i18n/labels';
 import { getDirection } from '../../i18n/supported-locales';
 import { useAccessibilityState } from '../../services/services-context';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
@@ -46,6 +49,10 @@ export function StackNavigator(): ReactNode {
             name="result/[roundId]"
             options={{ headerShown: false, animation: 'fade' }}
           />
+          <Stack.Screen
+            name="border/[borderId]"
+            options={({ route }) => ({ title: getBorderTitle(i18n, route.params) })}
+          />
           <Stack.Screen name="train/[borderId]" options={{ title: t`Train` }} />
           <Stack.Screen name="round/[roundId]" options={{ title: t`Round result` }} />
           <Stack.Screen name="settings/index" options={{ title: t`Settings` }} />
@@ -58,4 +65,9 @@ export function StackNavigator(): ReactNode {
       </LocaleProvider>
     </ThemeProvider>
   );
+}
+
+function getBorderTitle(i18n: I18n, params: { borderId?: string } | undefined): string {
+  const border = catalog.findBorder(params?.borderId ?? '');
+  return border ? i18n._(GROUP_TITLES[border.group]) : '';
 }

@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import type { Round, RoundRequest } from '../../domain/round';
 import type { Voice } from '../../domain/voice';
 import { useRoundServices } from '../../round/round-hooks';
+import { useEffectWhileFocused } from '../../services/use-effect-while-focused';
 import { useVoices } from '../../storage/store-hooks';
 
 /** Prepares and stores a round. A blocked round is prepared again once the voices change. */
@@ -14,7 +14,7 @@ export function useStartedRound(request: RoundRequest): Round | 'preparing' | 'b
   const [blockedVoices, setBlockedVoices] = useState<readonly Voice[] | null>(null);
   const isBlocked = blockedVoices === voices;
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (round || isBlocked) return;
       const controller = new AbortController();

@@ -24,9 +24,9 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
   const { i18n, t } = useLingui();
   const { isShortWindow } = useLayoutMetrics();
   const firstHearings = result.trials.filter((trial) => trial.isFirstHearing);
-  const changes = result.scoreChanges.flatMap((change) => {
-    const border = catalog.findBorder(change.borderId);
-    return border ? [{ change, border }] : [];
+  const changes = catalog.borders.flatMap((border) => {
+    const change = result.scoreChanges.find(({ borderId }) => borderId === border.id);
+    return change ? [{ change, border }] : [];
   });
   const hasUnscoredBorder = changes.some(({ change }) => change.scoreAfter === null);
 
@@ -42,7 +42,7 @@ export function ResultSummary({ result, title }: ResultSummaryProps): ReactNode 
           <Text variant="title" isCentered accessibilityRole="header">
             {title}
           </Text>
-          {firstHearings.length > 0 && (
+          {result.mode === 'newWords' && firstHearings.length > 0 && (
             <Text color="textMuted" isCentered>
               {formatFirstHearings(
                 i18n,

@@ -1,10 +1,10 @@
 import { delay } from 'es-toolkit';
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { WordPair } from '../../domain/border';
 import { NATURAL_PITCH } from '../../domain/trial-generation';
 import { useServices } from '../../services/services-context';
+import { useEffectWhileFocused } from '../../services/use-effect-while-focused';
 import { useSpeech } from '../../speech/speech-hooks';
 
 // Skips the speeds that a moving slider passes.
@@ -19,7 +19,7 @@ export function useTrainPrefetch(
   const { canSynthesizeToFile } = useServices().speechEngine;
   const { clipCache, contrastChecker } = useSpeech();
 
-  useFocusEffect(
+  useEffectWhileFocused(
     useCallback(() => {
       if (voiceId === undefined || !canSynthesizeToFile) return;
       const controller = new AbortController();

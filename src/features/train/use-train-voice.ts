@@ -15,7 +15,7 @@ interface TrainVoice {
 export function useTrainVoice(borderId: string): TrainVoice {
   const { rotation } = useSpeech();
   const voices = rotation.orderVoices(useEligibleVoices(borderId));
-  const [voiceId, setVoiceId] = useState<string>();
+  const [voiceId, setVoiceId] = useState(voices[0]?.id);
 
   const voice = voices.find(({ id }) => id === voiceId) ?? voices[0];
   if (voice?.id !== voiceId) setVoiceId(voice?.id);

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { catalog } from '../../content/catalog';
 import type { Border, WordPair } from '../../domain/border';
@@ -9,12 +9,12 @@ import type { Voice } from '../../domain/voice';
 import { formatVoice } from '../../i18n/labels';
 import { useOpenAudioRoute, useSpeech, useStopPlaybackOnBlur } from '../../speech/speech-hooks';
 import type { PlaylistItem } from '../../speech/word-player';
-import { useStorage } from '../../storage/storage-context';
 import { useSetting } from '../../storage/store-hooks';
 import { useShowToast } from '../../ui/toast';
 import { useKeepScreenAwake } from '../../ui/use-keep-screen-awake';
 import { getTrainWordKey, orderTrainWords } from './train-playlist';
 import type { PlayOrder, TrainWord } from './train-playlist';
+import { useRecordVisit } from './use-record-visit';
 import { useTrainPrefetch } from './use-train-prefetch';
 import { useTrainVoice } from './use-train-voice';
 
@@ -40,7 +40,6 @@ export interface Train {
 
 export function useTrain(border: Border): Train {
   const { i18n, t } = useLingui();
-  const storage = useStorage();
   const { player } = useSpeech();
   const showToast = useShowToast();
   const pairs = useMemo(() => getCorePairs(catalog, border.id), [border.id]);
@@ -58,9 +57,7 @@ export function useTrain(border: Border): Train {
   useStopPlaybackOnBlur();
   useKeepScreenAwake(isPlayingAll);
   useTrainPrefetch(pairs, voice?.id, options.speed);
-  useEffect(() => {
-    storage.recordTrainingVisit(border.id).catch(console.warn);
-  }, [storage, border.id]);
+  useRecordVisit(border.id);
 
   const switchToVoice = (selectedVoice: Voice): void => {
     selectVoice(selectedVoice);

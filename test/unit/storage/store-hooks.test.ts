@@ -35,7 +35,9 @@ const HOOKS = {
   otherBorder: function useOtherBorder() {
     return useBorderProgress(OTHER_BORDER_ID);
   },
-  activeRound: () => useActiveRound(true),
+  activeRound: function useSubscribedActiveRound() {
+    return useActiveRound(true);
+  },
 };
 
 /** Mounts one component per hook, and returns the renders that write causes. */

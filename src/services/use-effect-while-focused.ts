@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+/**
+ * Runs a memoized effect while the screen has focus. expo-router's useFocusEffect does the same,
+ * but renders its caller a second time on mount, which doubles the cost of opening a screen.
+ */
+export function useEffectWhileFocused(effect: () => (() => void) | undefined): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    let run: { cleanUp: (() => void) | undefined } | null = null;
+    const start = (): void => {
+      run ??= { cleanUp: effect() };
+    };
+    const stop = (): void => {
+      run?.cleanUp?.();
+      run = null;
+    };
+
+    if (navigation.isFocused()) start();
+    const removeFocusListener = navigation.addListener('focus', start);
+    const removeBlurListener = navigation.addListener('blur', stop);
+    return () => {
+      removeFocusListener();
+      removeBlurListener();
+      stop();
+    };
+  }, [navigation, effect]);
+}
