@@ -33,19 +33,21 @@ export const WordGrid = memo(function WordGrid({
   const gap = isCompact ? 'xs' : 'sm';
   return (
     <Column gap={gap} style={styles.grid}>
-      <Row gap={gap} isLeftToRight aria-hidden>
-        {SIDES.map((side) => (
-          <Text
-            key={side}
-            variant="word"
-            color={SIDE_TONES[side].color}
-            isCentered
-            style={styles.symbol}
-          >
-            {selectIpa(border.sounds[side].ipa, accent)}
-          </Text>
-        ))}
-      </Row>
+      {!isCompact && (
+        <Row gap={gap} isLeftToRight aria-hidden>
+          {SIDES.map((side) => (
+            <Text
+              key={side}
+              variant="word"
+              color={SIDE_TONES[side].color}
+              isCentered
+              style={styles.symbol}
+            >
+              {selectIpa(border.sounds[side].ipa, accent)}
+            </Text>
+          ))}
+        </Row>
+      )}
       {pairs.map((pair) => (
         <Row key={pair.id} gap={gap} align="stretch" isLeftToRight style={styles.row}>
           {SIDES.map((side) => (
