@@ -48,6 +48,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a file loads every route, which is slow on a cold transform cache.
   testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores is half of the machine.
+  maxWorkers: '100%',
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     createPhoneProject('ios'),

@@ -25,7 +25,7 @@ function checkPlatform(platform: string): string[] {
   const sources = bundlePaths.flatMap((bundlePath) => readSources(`${bundlePath}.map`));
 
   const sizeBytes = bundlePaths.reduce((sum, bundlePath) => sum + statSync(bundlePath).size, 0);
-  const format = CAN_COMPILE_BYTECODE ? 'Hermes bytecode' : 'JavaScript';
+  const format = CAN_COMPILE_BYTECODE ? 'Hermes bytecode without debug information' : 'JavaScript';
   console.log(
     `${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of ${format}, ${sources.length} modules`,
   );
