@@ -1,60 +1,24 @@
+// First, so that expo-audio is mocked before anything imports it.
+import {
+  CLIP_URI,
+  countReleaseCalls,
+  createNativePlayer,
+  FINISHED,
+  nativePlayers,
+  PAUSED,
+  playClip,
+  PLAYING,
+} from './mock-expo-audio';
+
 import * as ExpoAudio from 'expo-audio';
-import { Platform } from 'react-native';
 
 import { createAudioPlayer } from '../../src/platform/audio-player';
 import { mockAppState } from './mock-app-state';
-import { flushPromises, startPlayback } from './start-playback';
+import { flushPromises } from './start-playback';
 
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(),
-  setAudioModeAsync: jest.fn(),
-  setIsAudioActiveAsync: jest.fn(async () => undefined),
-}));
-
-const CLIP_URI = 'file:///cache/ship.wav';
-const SILENCE_URI = 'file:///cache/silence.wav';
-const PAUSED = { playing: false, timeControlStatus: 'paused', duration: 1.2, currentTime: 0 };
-const PLAYING = { ...PAUSED, playing: true, timeControlStatus: 'playing' };
-const FINISHED = { ...PAUSED, currentTime: 1.2, didJustFinish: true };
-
-let nativePlayers;
 let setAppState;
-
-function createNativePlayer({ uri }, options) {
-  const player = {
-    uri,
-    options,
-    playing: false,
-    play: jest.fn(() => (player.playing = true)),
-    pause: jest.fn(() => (player.playing = false)),
-    remove: jest.fn(),
-    release: jest.fn(),
-    // A status that is already queued still arrives after the subscription is removed.
-    addListener(_eventName, listener) {
-      player.emit = listener;
-      return { remove: jest.fn() };
-    },
-  };
-  nativePlayers.push(player);
-  return player;
-}
-
-function countReleaseCalls({ pause, remove, release }) {
-  return [pause, remove, release].map((method) => method.mock.calls.length);
-}
-
-async function playClip(audioPlayer = createAudioPlayer()) {
-  const playback = await startPlayback((options) => audioPlayer.play(CLIP_URI, options));
-  return { ...playback, player: nativePlayers.at(-1) };
-}
-
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  nativePlayers = [];
-  ExpoAudio.setIsAudioActiveAsync.mockClear();
   setAppState = mockAppState();
-  ExpoAudio.createAudioPlayer.mockReset().mockImplementation(createNativePlayer);
-  ExpoAudio.setAudioModeAsync.mockReset();
 });
 
 describe('play', () => {
@@ -183,92 +147,5 @@ describe('play', () => {
     subscribeToRouteLoss.mock.calls[0][0]();
 
     await expect(end).resolves.toBe('interrupted');
-  });
-});
-
-describe('holdRoute', () => {
-  const listPlayingUris = () => nativePlayers.filter((p) => p.playing).map(({ uri }) => uri);
-
-  async function holdRoute(audioPlayer = createAudioPlayer(), onInterruption = jest.fn()) {
-    const releaseRoute = audioPlayer.holdRoute(SILENCE_URI, onInterruption);
-    await flushPromises();
-    return releaseRoute;
-  }
-
-  it('loops the silent file', async () => {
-    await holdRoute();
-
-    expect(nativePlayers).toMatchObject([{ uri: SILENCE_URI, loop: true, playing: true }]);
-  });
-
-  it('releases the player once', async () => {
-    const releaseRoute = await holdRoute();
-
-    releaseRoute();
-    releaseRoute();
-
-    expect(countReleaseCalls(nativePlayers[0])).toEqual([1, 1, 1]);
-  });
-
-  it('creates no player when released while the mode is set', async () => {
-    createAudioPlayer().holdRoute(SILENCE_URI)();
-    await flushPromises();
-
-    expect(nativePlayers).toEqual([]);
-  });
-
-  it.each([
-    [['background'], []],
-    [['background', 'active'], [SILENCE_URI]],
-  ])('after the states %j plays %j', async (states, expectedUris) => {
-    await holdRoute();
-
-    states.forEach((state) => setAppState(state));
-
-    expect(listPlayingUris()).toEqual(expectedUris);
-  });
-
-  it.each([
-    ['a lasting pause', [PLAYING, PAUSED], 1],
-    ['a pause where the loop wraps around', [PLAYING, PAUSED, PLAYING], 0],
-    ['a slow start', [PAUSED], 0],
-  ])('counts the interruptions of %s', async (_description, statuses, expectedCount) => {
-    const onInterruption = jest.fn();
-    await holdRoute(createAudioPlayer(), onInterruption);
-
-    for (const status of statuses) Object.assign(nativePlayers[0], status).emit(status);
-    jest.advanceTimersByTime(1000);
-
-    expect(onInterruption).toHaveBeenCalledTimes(expectedCount);
-  });
-
-  it('ends the idle audio session on iOS only', async () => {
-    (await holdRoute())();
-
-    jest.advanceTimersByTime(3000);
-
-    expect(ExpoAudio.setIsAudioActiveAsync.mock.calls).toEqual(
-      Platform.OS === 'ios' ? [[false]] : [],
-    );
-  });
-
-  it('keeps the audio session between two words', async () => {
-    const audioPlayer = createAudioPlayer();
-    await holdRoute(audioPlayer);
-    (await playClip(audioPlayer)).abort();
-
-    jest.advanceTimersByTime(3000);
-
-    expect(ExpoAudio.setIsAudioActiveAsync).not.toHaveBeenCalled();
-  });
-
-  it('restarts a loop that the system paused, with the next word', async () => {
-    const audioPlayer = createAudioPlayer();
-    await holdRoute(audioPlayer);
-    nativePlayers[0].playing = false;
-
-    await playClip(audioPlayer);
-
-    expect(listPlayingUris()).toEqual([SILENCE_URI, CLIP_URI]);
   });
 });
