@@ -1,9 +1,11 @@
 import { getOppositeSide } from '../../src/domain/border';
-import type { Catalog, WordPair } from '../../src/domain/border';
+import type { Catalog } from '../../src/domain/border';
 import { selectRoundPairs } from '../../src/domain/pair-selection';
 import type { LearnerProgress } from '../../src/domain/progress';
 import type { RandomSource } from '../../src/domain/random';
 import type { CompletedRound, RoundRequest, Trial } from '../../src/domain/round';
+import { generateTrials, RECOMMENDED_VOICE_COUNT } from '../../src/domain/trial-generation';
+import type { TrialDraft } from '../../src/domain/trial-generation';
 import type { Voice } from '../../src/domain/voice';
 
 interface RoundInput {
@@ -16,7 +18,7 @@ interface RoundInput {
   readonly isAnswerCorrect: (borderId: string, trialIndex: number) => boolean;
 }
 
-/** Returns an answered round on the pairs that the app selects for request, each pair twice. */
+/** Returns the round that the app generates for request, with every trial answered. */
 export function createCompletedRound(input: RoundInput): CompletedRound {
   const { request, catalog, progress, voice, random } = input;
   const pairs = selectRoundPairs({
@@ -28,32 +30,29 @@ export function createCompletedRound(input: RoundInput): CompletedRound {
   });
   const id = `round-${progress.finishedRoundCount + 1}`;
   const timestamp = input.now.toISOString();
-  const isAbx = request.mode === 'ABX';
+  const drafts = generateTrials({
+    pairs,
+    mode: request.mode,
+    eligibleVoiceCount: RECOMMENDED_VOICE_COUNT,
+    catalog,
+    progress,
+    random,
+  });
 
-  const createTrial = (pair: WordPair, trialIndex: number): Trial => {
-    const target = random() < 0.5 ? 'A' : 'B';
-    return {
-      id: `${id}-${trialIndex}`,
-      trialIndex,
-      borderId: pair.borderId,
-      pairId: pair.id,
-      wordA: pair.words.A.text,
-      wordB: pair.words.B.text,
-      kind: catalog.getBorder(pair.borderId).hasMinimalPairs ? 'word' : 'sound',
-      target,
-      isFirstHearing: trialIndex < pairs.length && !pair.isCore && !(pair.id in progress.pairs),
-      voiceId: voice.id,
-      voiceName: voice.name,
-      voiceAccent: voice.accent,
-      pitch: 1,
-      isLiveSpeech: false,
-      referenceOrder: isAbx ? 'AB' : null,
-      referenceVoiceId: isAbx ? voice.id : null,
-      referencePitch: isAbx ? 1 : null,
-      answer: input.isAnswerCorrect(pair.borderId, trialIndex) ? target : getOppositeSide(target),
-      answeredAt: timestamp,
-    };
-  };
+  const answerTrial = (draft: TrialDraft, trialIndex: number): Trial => ({
+    ...draft,
+    id: `${id}-${trialIndex}`,
+    trialIndex,
+    voiceId: voice.id,
+    voiceName: voice.name,
+    voiceAccent: voice.accent,
+    isLiveSpeech: false,
+    referenceVoiceId: draft.referenceOrder === null ? null : voice.id,
+    answer: input.isAnswerCorrect(draft.borderId, trialIndex)
+      ? draft.target
+      : getOppositeSide(draft.target),
+    answeredAt: timestamp,
+  });
 
   return {
     id,
@@ -62,6 +61,9 @@ export function createCompletedRound(input: RoundInput): CompletedRound {
     startedAt: timestamp,
     finishedAt: timestamp,
     localDate: timestamp.slice(0, 'YYYY-MM-DD'.length),
-    trials: [...pairs, ...pairs].map(createTrial),
+    // In the order of the pairs, so that trialIndex tells isAnswerCorrect which pair it answers.
+    trials: pairs
+      .flatMap((pair) => drafts.filter(({ pairId }) => pairId === pair.id))
+      .map(answerTrial),
   };
 }
