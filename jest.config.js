@@ -19,11 +19,7 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
   'cmu-pronouncing-dictionary',
 ];
-const transformIgnorePatterns = [
-  `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-  '/node_modules/react-native-reanimated/plugin/',
-  '/node_modules/@react-native/babel-preset/',
-];
+const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`];
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.[jt]sx?$': iosPreset.transform['\\.[jt]sx?$'] },
@@ -35,7 +31,6 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
-    setupFiles: ['<rootDir>/test/support/setup-native-mocks.ts'],
     moduleNameMapper: {
       // The "react-native" export condition names .mjs files, which the preset does not transform.
       '^lucide-react-native/icons/(.*)$':

@@ -1,12 +1,16 @@
-// Exports the production bundles, and fails when one contains development or test code.
+// Exports the production bundles. Fails when one contains development or test code, or is too large.
 import { statSync } from 'node:fs';
 import path from 'node:path';
+
+import { sumBy } from 'es-toolkit';
 
 import { listFilePaths, readText, runPackageCommand } from './release-check/native-project';
 import { findPrivateUrlViolations } from './release-check/private-url';
 
 const REPOSITORY_ROOT = process.cwd();
-const OUTPUT_DIRECTORY = 'build/bundles';
+const MAPPED_DIRECTORY = 'build/bundles/mapped';
+const PLAIN_DIRECTORY = 'build/bundles/plain';
+const MAX_BYTECODE_BYTES = 7e6;
 const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/cmu-pronouncing-dictionary\//;
 const REQUIRED_SOURCE = 'src/platform/create-device-services.ts';
@@ -19,17 +23,22 @@ function readSources(sourceMapPath: string): string[] {
   return sources.map((source) => source.replace(REPOSITORY_ROOT, '').replace(/^\//, ''));
 }
 
-function checkPlatform(platform: string): string[] {
-  const filePaths = listFilePaths(path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform));
-  const bundlePaths = filePaths.filter((filePath) => !filePath.endsWith('.map'));
-  const sources = bundlePaths.flatMap((bundlePath) => readSources(`${bundlePath}.map`));
-
-  const sizeBytes = bundlePaths.reduce((sum, bundlePath) => sum + statSync(bundlePath).size, 0);
-  const format = CAN_COMPILE_BYTECODE ? 'Hermes bytecode without debug information' : 'JavaScript';
-  console.log(
-    `${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of ${format}, ${sources.length} modules`,
+function exportBundles(outputDirectory: string, options: readonly string[]): void {
+  const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  runPackageCommand(
+    ['expo', 'export', '--output-dir', outputDirectory, ...platformOptions, ...options],
+    REPOSITORY_ROOT,
   );
+}
 
+function listBundlePaths(outputDirectory: string, platform: string): string[] {
+  const filePaths = listFilePaths(path.join(outputDirectory, '_expo/static/js', platform));
+  return filePaths.filter((filePath) => !filePath.endsWith('.map'));
+}
+
+function findSourceViolations(platform: string): string[] {
+  const bundlePaths = listBundlePaths(MAPPED_DIRECTORY, platform);
+  const sources = bundlePaths.flatMap((bundlePath) => readSources(`${bundlePath}.map`));
   const violations = sources
     .filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source))
     .map((source) => `The ${platform} bundle contains a forbidden source: ${source}`);
@@ -40,15 +49,24 @@ function checkPlatform(platform: string): string[] {
   return [...violations, ...findPrivateUrlViolations(bundlePaths)];
 }
 
-runPackageCommand(
-  [
-    ...['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
-  ],
-  REPOSITORY_ROOT,
-);
-const violations = PLATFORMS.flatMap(checkPlatform);
+function findSizeViolations(platform: string): string[] {
+  const sizeBytes = sumBy(
+    listBundlePaths(PLAIN_DIRECTORY, platform),
+    (file) => statSync(file).size,
+  );
+  console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  return sizeBytes > MAX_BYTECODE_BYTES
+    ? [`The ${platform} bytecode is too large: sizeBytes=${sizeBytes}, limit=${MAX_BYTECODE_BYTES}`]
+    : [];
+}
+
+exportBundles(MAPPED_DIRECTORY, ['--source-maps', '--no-bytecode']);
+const violations = PLATFORMS.flatMap(findSourceViolations);
+if (CAN_COMPILE_BYTECODE) {
+  // A source map takes the debug information out of the bytecode, so the size needs its own export.
+  exportBundles(PLAIN_DIRECTORY, []);
+  violations.push(...PLATFORMS.flatMap(findSizeViolations));
+}
 if (violations.length > 0) {
   console.error(violations.join('\n'));
   process.exitCode = 1;

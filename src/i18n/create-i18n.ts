@@ -7,6 +7,7 @@ import type { Locale } from './supported-locales';
 
 export function createI18n(locale: Locale): I18n {
   const messages = { [locale]: loadLocaleData(locale) };
-  // The plural rules are registered by language: "pt" and "zh", not "pt-BR" and "zh-Hans".
+  // The plural rules are registered by language: "pt" and "zh", not "pt-BR" and "zh-Hans". An
+  // inexact match would need Intl.Locale, which Hermes lacks.
   return setupI18n({ locale, locales: [getLanguage(locale)], messages });
 }

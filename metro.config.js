@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// inlineRequires evaluates a module on first use, which shortens the launch. Skia before 2.8 also
+// depends on it: its video module throws when it is evaluated without Reanimated.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;
