@@ -65,7 +65,7 @@ function reportFaults(captures: readonly Capture[]): void {
   if (occurrences.length > 0) process.exitCode = 1;
 }
 
-async function main(): Promise<void> {
+async function captureScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { readme: { type: 'boolean' } },
@@ -84,4 +84,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+void captureScreenshots();

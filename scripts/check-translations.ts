@@ -56,7 +56,7 @@ async function listCatalogProblems(locale: string): Promise<string[]> {
 
 async function checkTranslations(): Promise<void> {
   const textsBefore = LOCALES.map(readCatalogText);
-  execFileSync('npm', ['run', 'i18n:extract'], { stdio: 'ignore' });
+  execFileSync('npm', ['run', 'i18n:extract'], { stdio: 'pipe' });
   const problems = LOCALES.filter(
     (locale, index) => readCatalogText(locale) !== textsBefore[index],
   ).map((locale) => `catalog was out of date and has been extracted: locale=${locale}`);

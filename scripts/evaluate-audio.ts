@@ -20,12 +20,11 @@ async function evaluateAudio(): Promise<void> {
   const missedTargets = [...reportContrast(pairs), ...reportNormalization(pairs)];
   await reportTiming();
   if (missedTargets.length > 0) {
-    throw new Error(`Missed targets: ${missedTargets.join(', ')}`);
+    console.error(`Missed targets: ${missedTargets.join(', ')}`);
+    process.exitCode = 1;
+  } else {
+    console.log('\nAll accuracy targets are met.');
   }
-  console.log('\nAll accuracy targets are met.');
 }
 
-evaluateAudio().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+void evaluateAudio();

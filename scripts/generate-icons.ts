@@ -1,4 +1,4 @@
-// Draws the app icons and splash images into assets/. Needs chromium on PATH.
+// Draws the app icons and splash images into assets/.
 import { readFileSync } from 'node:fs';
 
 import { launchChromium } from './launch-chromium';

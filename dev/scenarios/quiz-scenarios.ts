@@ -6,6 +6,7 @@ import { failSpeech, LONG_DURATION_MS, prolongSounds } from './scenario';
 import type { Scenario, ScenarioContext, Scenarios } from './scenario';
 
 const route = '/quiz';
+// A message id includes its placeholder names, so this name must equal the one in the app.
 const letter = 'B';
 
 // The seventh trial plays "sit".
@@ -45,6 +46,7 @@ export const QUIZ_SCENARIOS: Scenarios = {
     ...AB,
     setUp: ({ device: { accessibilitySettings } }) => {
       accessibilitySettings.updateState({ isScreenReaderEnabled: true });
+      // The screenshot capture would suspend the 1000 ms timer of the fake's announcement.
       Object.assign(accessibilitySettings, { announce: () => Promise.resolve() });
     },
     taps: ['seat'],

@@ -1,4 +1,4 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, mapValues, partition } from 'es-toolkit';
 
 import { CONTRAST_THRESHOLD_DB } from '../../src/audio/contrast';
 import { type Condition, CONDITIONS, type PairMeasurement } from './measurement';
@@ -28,14 +28,7 @@ export function reportContrast(pairs: readonly PairMeasurement[]): string[] {
     pairs,
     ({ voice }) => `${voice.split} ${voice.engine} ${voice.name}`,
   );
-  console.table(
-    Object.fromEntries(
-      Object.entries(pairsByVoice).map(([name, voicePairs]) => [
-        name,
-        formatRates(voicePairs, 'perturbed'),
-      ]),
-    ),
-  );
+  console.table(mapValues(pairsByVoice, (voicePairs) => formatRates(voicePairs, 'perturbed')));
 
   console.log('\nHeld-out errors, perturbed');
   for (const pair of heldOutPairs) {

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { mapValues, round } from 'es-toolkit';
 
 import type { LevelReading } from './level-meter';
 import type { PairMeasurement } from './measurement';
@@ -18,12 +18,10 @@ export function reportNormalization(pairs: readonly PairMeasurement[]): string[]
 
   console.log(`\nNormalization, ${words.length} clips of all voices`);
   console.table(
-    Object.fromEntries(
-      (Object.keys(raw) as (keyof typeof raw)[]).map((name) => [
-        name,
-        { raw: round(raw[name], 2), normalized: round(normalized[name], 2) },
-      ]),
-    ),
+    mapValues(raw, (rawValue, name) => ({
+      raw: round(rawValue, 2),
+      normalized: round(normalized[name], 2),
+    })),
   );
   console.log(`Loudest sound removed, relative to its word: ${removedLevelDb.toFixed(1)} dB`);
 

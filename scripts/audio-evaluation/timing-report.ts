@@ -2,12 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { cpus, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { range } from 'es-toolkit';
+import { medianBy, range } from 'es-toolkit';
 import { WaveFile } from 'wavefile';
 
 import { catalog } from '../../src/content/catalog';
 import { bundleChildScript, runJitless } from '../child-script';
-import { computePercentile } from './percentile';
 import { renderWord } from './voices';
 
 const BORDER_IDS = ['kit-fleece', 'price-fire'];
@@ -63,9 +62,7 @@ async function writeCoreWords(
 
 function measureMedianTiming(bundlePath: string, paths: readonly string[]): RoundTiming {
   const timings = range(RUN_COUNT).map(() => runJitless(bundlePath, paths) as RoundTiming);
-  const computeMedian = (key: keyof RoundTiming): number => {
-    const values = timings.map((timing) => timing[key]);
-    return Math.round(computePercentile(values, 0.5));
-  };
+  const computeMedian = (key: keyof RoundTiming): number =>
+    Math.round(medianBy(timings, (timing) => timing[key]));
   return { totalMs: computeMedian('totalMs'), maxStepMs: computeMedian('maxStepMs') };
 }

@@ -39,13 +39,13 @@ export function measurePolicy(learners: readonly Learner[], policy: StudyPolicy)
 function measureRun(learner: Learner, records: readonly RoundRecord[]): Metrics {
   const isWeak = ({ borderId }: { borderId: string }): boolean =>
     learner.weakBorderIds.has(borderId);
-  const rankAfter = (roundCount: number): ReturnType<typeof rankBorders> => {
+  const rankBordersAfter = (roundCount: number): ReturnType<typeof rankBorders> => {
     const record = records[roundCount - 1];
     if (!record) throw new Error(`The run is too short: roundCount=${roundCount}`);
     return rankBorders(record.input);
   };
-  const weakestBorders = rankAfter(PRECISION_ROUND_COUNT).slice(0, WEAKEST_BORDER_COUNT);
-  const finalBorders = rankAfter(TOTAL_ROUND_COUNT);
+  const weakestBorders = rankBordersAfter(PRECISION_ROUND_COUNT).slice(0, WEAKEST_BORDER_COUNT);
+  const finalBorders = rankBordersAfter(TOTAL_ROUND_COUNT);
   const trials = records.flatMap(({ result }) => result.trials);
   const firstScored = records.find(({ result }) =>
     result.scoreChanges.some((change) => change.scoreAfter !== null),

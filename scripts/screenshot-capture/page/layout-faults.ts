@@ -1,5 +1,5 @@
 import { intersectBoxes, listLines, listTextNodes, listWordLines } from './text-lines';
-import type { Box, TextLine } from './text-lines';
+import type { TextLine } from './text-lines';
 
 const TOLERANCE = 1;
 const MIN_TARGET_SIZE = 48;
@@ -44,12 +44,13 @@ function isClipped({ element, box }: TextLine): boolean {
 
 function findOverlaps(lines: readonly TextLine[]): string[] {
   // A toast covers the screen by design.
-  const placedLines = lines
+  const visibleLines = lines
     .filter(({ element }) => !element.closest(TOAST_SELECTOR))
-    .map((line) => ({ ...line, scrollView: findScrollView(line.element) }));
-  const getVisibleBox = ({ box, scrollView }: (typeof placedLines)[number]): Box =>
-    scrollView ? intersectBoxes(box, scrollView.getBoundingClientRect()) : box;
-  const visibleLines = placedLines.map((line) => ({ ...line, visibleBox: getVisibleBox(line) }));
+    .map(({ node, element, box }) => {
+      const scrollView = findScrollView(element);
+      const visibleBox = scrollView ? intersectBoxes(box, scrollView.getBoundingClientRect()) : box;
+      return { node, box, scrollView, visibleBox };
+    });
 
   return visibleLines.flatMap((first, index) =>
     visibleLines

@@ -1,7 +1,7 @@
 // A font's line box can be much taller than its letters, so the checks use this height, in em.
 const LETTER_HEIGHT_RATIO = 0.7;
 
-export interface Box {
+interface Box {
   readonly left: number;
   readonly right: number;
   readonly top: number;
