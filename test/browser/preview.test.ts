@@ -71,12 +71,16 @@ describe('a new user who trains and finishes a quiz', () => {
 
   afterAll(() => app?.page.close());
 
-  it('sees the tile take a score and a color', async () => {
-    const tile = await readTile(app.page);
-
+  it('starts with no score on the tile', () => {
     expect(initialTile.label).toBe('ship or sheep, No score yet');
-    expect(tile.label).toMatch(/^ship or sheep, \d+%$/);
-    expect(tile.color).not.toBe(initialTile.color);
+  });
+
+  it('sees a score on the tile', async () => {
+    expect((await readTile(app.page)).label).toMatch(/^ship or sheep, \d+%$/);
+  });
+
+  it('sees the color of the tile change', async () => {
+    expect((await readTile(app.page)).color).not.toBe(initialTile.color);
   });
 
   it('finds the same tile after a reload', async () => {

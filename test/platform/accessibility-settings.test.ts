@@ -11,7 +11,7 @@ async function createSettings({ isScreenReaderEnabled }) {
   return settings;
 }
 
-async function announce(settings, text) {
+async function startAnnouncement(settings, text) {
   const onFinished = jest.fn();
   settings.announce(text).then(onFinished);
   await jest.advanceTimersByTimeAsync(0);
@@ -55,7 +55,7 @@ it('follows the font scale', async () => {
 it('resolves an announcement at once without a screen reader', async () => {
   const settings = await createSettings({ isScreenReaderEnabled: false });
 
-  expect(await announce(settings, 'Correct')).toHaveBeenCalled();
+  expect(await startAnnouncement(settings, 'Correct')).toHaveBeenCalled();
 });
 
 it.each([
@@ -63,7 +63,7 @@ it.each([
   ['Another announcement', 0],
 ])('after the end of %j has resolved "Correct" %i times', async (announcement, callCount) => {
   const settings = await createSettings({ isScreenReaderEnabled: true });
-  const onFinished = await announce(settings, 'Correct');
+  const onFinished = await startAnnouncement(settings, 'Correct');
 
   listenersByEventName.announcementFinished({ announcement });
   await jest.advanceTimersByTimeAsync(0);
@@ -73,7 +73,7 @@ it.each([
 
 it('resolves an announcement whose end is never reported', async () => {
   const settings = await createSettings({ isScreenReaderEnabled: true });
-  const onFinished = await announce(settings, 'Correct');
+  const onFinished = await startAnnouncement(settings, 'Correct');
 
   await jest.advanceTimersByTimeAsync(2000);
 

@@ -90,19 +90,28 @@ describe('play', () => {
     await expect(end).rejects.toThrow(`fileUri=${CLIP_URI}, error=Source error`);
   });
 
-  it('resolves "interrupted" when the session cannot be activated', async () => {
-    ExpoAudio.createAudioPlayer.mockImplementationOnce((source) => {
-      const player = createNativePlayer(source);
-      player.play.mockImplementation(() => {
-        throw new Error('Session activation failed');
+  describe('when the session cannot be activated', () => {
+    beforeEach(() => {
+      ExpoAudio.createAudioPlayer.mockImplementationOnce((source) => {
+        const player = createNativePlayer(source);
+        player.play.mockImplementation(() => {
+          throw new Error('Session activation failed');
+        });
+        return player;
       });
-      return player;
     });
 
-    const { player, end } = await playClip();
+    it('resolves "interrupted"', async () => {
+      const { end } = await playClip();
 
-    await expect(end).resolves.toBe('interrupted');
-    expect(countReleaseCalls(player)).toEqual([1, 1, 1]);
+      await expect(end).resolves.toBe('interrupted');
+    });
+
+    it('releases the player', async () => {
+      const { player } = await playClip();
+
+      expect(countReleaseCalls(player)).toEqual([1, 1, 1]);
+    });
   });
 
   it('releases the player synchronously on abort', async () => {
@@ -124,11 +133,18 @@ describe('play', () => {
   });
 
   it('releases the player in the background, so that it cannot resume', async () => {
-    const { player, end } = await playClip();
+    const { player } = await playClip();
 
     setAppState('background');
 
     expect(countReleaseCalls(player)).toEqual([1, 1, 1]);
+  });
+
+  it('resolves "interrupted" when the app enters the background', async () => {
+    const { end } = await playClip();
+
+    setAppState('background');
+
     await expect(end).resolves.toBe('interrupted');
   });
 

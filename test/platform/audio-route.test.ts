@@ -22,7 +22,8 @@ beforeEach(() => {
 });
 
 describe('holdRoute', () => {
-  const listPlayingUris = () => nativePlayers.filter((p) => p.playing).map(({ uri }) => uri);
+  const listPlayingUris = () =>
+    nativePlayers.filter(({ playing }) => playing).map(({ uri }) => uri);
 
   async function holdRoute(audioPlayer = createAudioPlayer(), onInterruption = jest.fn()) {
     const releaseRoute = audioPlayer.holdRoute(SILENCE_URI, onInterruption);

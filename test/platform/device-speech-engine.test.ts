@@ -24,13 +24,13 @@ function addRequest(requestId) {
   return new Promise((resolve, reject) => requests.push({ requestId, resolve, reject }));
 }
 
-function emit(eventName, event) {
+function emitEvent(eventName, event) {
   [...subscriptions]
     .filter((subscription) => subscription.eventName === eventName)
     .forEach(({ listener }) => listener(event));
 }
 
-function speak() {
+function speakWord() {
   return startPlayback((options) => createDeviceSpeechEngine().speak(UTTERANCE, options));
 }
 
@@ -54,12 +54,12 @@ beforeEach(() => {
 });
 
 describe('synthesizeToFile', () => {
-  function synthesize(controller = new AbortController(), engine = createDeviceSpeechEngine()) {
+  function synthesizeWord(controller = new AbortController(), engine = createDeviceSpeechEngine()) {
     return engine.synthesizeToFile(UTTERANCE, FILE_URI, controller.signal);
   }
 
   it('passes the utterance and the file to the module', async () => {
-    const result = synthesize();
+    const result = synthesizeWord();
 
     requests[0].resolve(null);
     await result;
@@ -72,27 +72,36 @@ describe('synthesizeToFile', () => {
   it('gives each request its own id', () => {
     const engine = createDeviceSpeechEngine();
 
-    synthesize(new AbortController(), engine);
-    synthesize(new AbortController(), engine);
+    synthesizeWord(new AbortController(), engine);
+    synthesizeWord(new AbortController(), engine);
 
     expect(requests[0].requestId).not.toBe(requests[1].requestId);
   });
 
   it('rejects when the module does', async () => {
-    const result = synthesize();
+    const result = synthesizeWord();
 
     requests[0].reject(new Error('The voice is not available'));
 
     await expect(result).rejects.toThrow('The voice is not available');
   });
 
-  it('cancels the request and rejects on abort', async () => {
+  it('rejects on abort', async () => {
     const controller = new AbortController();
-    const result = synthesize(controller);
+    const result = synthesizeWord(controller);
 
     controller.abort();
 
     await expect(result).rejects.toThrow('aborted');
+  });
+
+  it('cancels the request on abort', async () => {
+    const controller = new AbortController();
+    const result = synthesizeWord(controller);
+
+    controller.abort();
+    await Promise.allSettled([result]);
+
     expect(nativeModule.cancel).toHaveBeenCalledWith(requests[0].requestId);
   });
 
@@ -100,7 +109,7 @@ describe('synthesizeToFile', () => {
     const controller = new AbortController();
     controller.abort();
 
-    await expect(synthesize(controller)).rejects.toThrow('aborted');
+    await expect(synthesizeWord(controller)).rejects.toThrow('aborted');
     expect(requests).toEqual([]);
   });
 });
@@ -115,7 +124,7 @@ if (Platform.OS === 'ios') {
   });
 
   it('speaks through expo-speech', async () => {
-    await speak();
+    await speakWord();
 
     expect(Speech.speak).toHaveBeenCalledWith('ship', expect.anything());
   });
@@ -133,7 +142,7 @@ if (Platform.OS === 'android') {
     [true, 'finished'],
     [false, 'interrupted'],
   ])('resolves the speak result %s as %s', async (isFinished, expectedEnd) => {
-    const { end } = await speak();
+    const { end } = await speakWord();
 
     requests[0].resolve(isFinished);
 
@@ -141,32 +150,32 @@ if (Platform.OS === 'android') {
   });
 
   it('calls onStart for its own request', async () => {
-    const { onStart } = await speak();
+    const { onStart } = await speakWord();
 
-    emit('onSpeechStart', { requestId: requests[0].requestId });
+    emitEvent('onSpeechStart', { requestId: requests[0].requestId });
 
     expect(onStart).toHaveBeenCalledTimes(1);
   });
 
   it('ignores the start of another request', async () => {
-    const { onStart } = await speak();
+    const { onStart } = await speakWord();
 
-    emit('onSpeechStart', { requestId: 'another-request' });
+    emitEvent('onSpeechStart', { requestId: 'another-request' });
 
     expect(onStart).not.toHaveBeenCalled();
   });
 
   it('cancels live speech when headphones are unplugged', async () => {
-    const { end } = await speak();
+    const { end } = await speakWord();
 
-    emit('onRouteLoss');
+    emitEvent('onRouteLoss');
 
     await expect(end).resolves.toBe('interrupted');
     expect(nativeModule.cancel).toHaveBeenCalledWith(requests[0].requestId);
   });
 
   it('removes its listeners on abort', async () => {
-    const { abort } = await speak();
+    const { abort } = await speakWord();
 
     abort();
 

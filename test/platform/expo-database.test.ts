@@ -1,14 +1,14 @@
-import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { Paths } from 'expo-file-system';
+import { backupDatabaseAsync, defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
 import { createExpoDatabaseProvider } from '../../src/platform/expo-database';
 
-const DIRECTORY_URI = 'file:///data/files/SQLite';
-
-/** File contents by URI. */
-const mockFiles = new Map();
-
+jest.mock('expo-file-system', () => jest.requireActual('./mock-file-system'));
 jest.mock('expo-sqlite', () => ({
-  defaultDatabaseDirectory: '/data/files/SQLite',
+  defaultDatabaseDirectory: `${jest.requireMock('expo-file-system').Paths.cache.path}SQLite`,
   backupDatabaseAsync: jest.fn(),
   openDatabaseAsync: jest.fn(async (name) => ({
     name,
@@ -18,53 +18,24 @@ jest.mock('expo-sqlite', () => ({
   })),
 }));
 
-// As on a phone, list, delete and rename throw for a missing source, and rename never overwrites.
-jest.mock('expo-file-system', () => ({
-  Directory: class {
-    constructor(uri) {
-      this.uri = uri;
-    }
-    get exists() {
-      return [...mockFiles.keys()].some((uri) => uri.startsWith(`${this.uri}/`));
-    }
-    list() {
-      if (!this.exists) throw new Error('Directory does not exist');
-      return [...mockFiles.keys()].map((uri) => ({ name: uri.split('/').at(-1) }));
-    }
-  },
-  File: class {
-    constructor(directory, name) {
-      this.directoryUri = directory.uri;
-      this.uri = `${directory.uri}/${name}`;
-    }
-    get exists() {
-      return mockFiles.has(this.uri);
-    }
-    delete() {
-      if (!mockFiles.delete(this.uri)) throw new Error('File does not exist');
-    }
-    rename(name) {
-      const destinationUri = `${this.directoryUri}/${name}`;
-      if (mockFiles.has(destinationUri)) throw new Error('Destination exists');
-      const content = mockFiles.get(this.uri);
-      this.delete();
-      mockFiles.set(destinationUri, content);
-    }
-  },
-}));
+beforeEach(() => jest.clearAllMocks());
+afterEach(() => rmSync(Paths.cache.path, { recursive: true, force: true }));
 
+/** Without a file in contentByName, the database directory does not exist. */
 function createProvider(contentByName = {}) {
-  jest.clearAllMocks();
-  mockFiles.clear();
   for (const [name, content] of Object.entries(contentByName)) {
-    mockFiles.set(`${DIRECTORY_URI}/${name}`, content);
+    mkdirSync(defaultDatabaseDirectory, { recursive: true });
+    writeFileSync(join(defaultDatabaseDirectory, name), content);
   }
   return createExpoDatabaseProvider();
 }
 
 function getContentByName() {
   return Object.fromEntries(
-    [...mockFiles].map(([uri, content]) => [uri.split('/').at(-1), content]),
+    readdirSync(defaultDatabaseDirectory).map((name) => [
+      name,
+      readFileSync(join(defaultDatabaseDirectory, name), 'utf8'),
+    ]),
   );
 }
 
@@ -78,14 +49,19 @@ it('opens a new connection in the default directory', async () => {
   expect(openDatabaseAsync).toHaveBeenCalledWith('a.db', { useNewConnection: true });
 });
 
-it('binds the parameters of a query and returns its rows', async () => {
+it('binds the parameters of a query', async () => {
   const database = await createProvider().open('a.db');
 
-  const rows = await database.query('SELECT ?, ?', ['text', null]);
+  await database.query('SELECT ?, ?', ['text', null]);
 
   const [connection] = await getConnections();
   expect(connection.getAllAsync).toHaveBeenCalledWith('SELECT ?, ?', ['text', null]);
-  expect(rows).toEqual([{ id: 'first' }]);
+});
+
+it('returns the rows of a query', async () => {
+  const database = await createProvider().open('a.db');
+
+  expect(await database.query('SELECT id FROM rounds')).toEqual([{ id: 'first' }]);
 });
 
 it('lists no names before the directory exists', async () => {

@@ -16,7 +16,7 @@ const UTTERANCE = { text: 'ship', voiceId: 'samantha', speed: 0.8, pitch: 1 };
 
 let setAppState;
 
-async function speak() {
+async function speakWord() {
   const engine = createExpoSpeechEngine();
   const playback = await startPlayback((options) => engine.speak(UTTERANCE, options));
   return { ...playback, callbacks: Speech.speak.mock.lastCall[1] };
@@ -39,7 +39,7 @@ it('lists every voice as installed and local', async () => {
 });
 
 it('passes the voice, language, rate and pitch', async () => {
-  await speak();
+  await speakWord();
 
   expect(Speech.speak).toHaveBeenCalledWith(
     'ship',
@@ -48,7 +48,7 @@ it('passes the voice, language, rate and pitch', async () => {
 });
 
 it('speaks with the silent switch on', async () => {
-  await speak();
+  await speakWord();
 
   expect(setAudioModeAsync.mock.calls).toMatchObject([[{ playsInSilentMode: true }]]);
 });
@@ -58,7 +58,7 @@ it.each([
   [['onStart', 'onDone', 'onError'], 'finished'],
   [['onStart', 'onStopped', 'onDone'], 'interrupted'],
 ])('resolves the callbacks %j as %s', async (callbackNames, expectedEnd) => {
-  const { callbacks, end } = await speak();
+  const { callbacks, end } = await speakWord();
 
   callbackNames.forEach((name) => callbacks[name]());
 
@@ -66,7 +66,7 @@ it.each([
 });
 
 it('rejects an error without a message with the utterance', async () => {
-  const { callbacks, end } = await speak();
+  const { callbacks, end } = await speakWord();
 
   callbacks.onError(new Error());
 
@@ -74,7 +74,7 @@ it('rejects an error without a message with the utterance', async () => {
 });
 
 it('does not report an abort as completion', async () => {
-  const { abort, end } = await speak();
+  const { abort, end } = await speakWord();
 
   abort();
 
@@ -82,7 +82,7 @@ it('does not report an abort as completion', async () => {
 });
 
 it('ignores onStart after an abort', async () => {
-  const { abort, callbacks, onStart } = await speak();
+  const { abort, callbacks, onStart } = await speakWord();
 
   abort();
   callbacks.onStart();
@@ -91,7 +91,7 @@ it('ignores onStart after an abort', async () => {
 });
 
 it('does not stop a later utterance when a finished one is aborted', async () => {
-  const { abort, callbacks, end } = await speak();
+  const { abort, callbacks, end } = await speakWord();
   callbacks.onDone();
   await end;
 
@@ -101,7 +101,7 @@ it('does not stop a later utterance when a finished one is aborted', async () =>
 });
 
 it('stops when the app becomes inactive', async () => {
-  const { end } = await speak();
+  const { end } = await speakWord();
 
   setAppState('inactive');
 

@@ -21,7 +21,11 @@ describe('FileStore', () => {
     expect(cacheDirectory).toMatch(/^file:.*[^/]$/);
   });
 
-  it('creates missing parents and accepts an existing directory', async () => {
+  it('creates the missing parents of a directory', async () => {
+    await expect(fileStore.createDirectory(`${cacheDirectory}/clips/v1`)).resolves.toBeUndefined();
+  });
+
+  it('accepts the creation of an existing directory', async () => {
     await fileStore.createDirectory(`${cacheDirectory}/clips/v1`);
 
     await expect(fileStore.createDirectory(`${cacheDirectory}/clips/v1`)).resolves.toBeUndefined();

@@ -44,6 +44,11 @@ export class File extends Entry {
     if (destination.exists && !overwrite) throw new Error(`File exists: uri=${destination.uri}`);
     fs.renameSync(this.path, destination.path);
   }
+  rename(name) {
+    const destinationPath = path.join(path.dirname(this.path), name);
+    if (fs.existsSync(destinationPath)) throw new Error(`File exists: path=${destinationPath}`);
+    fs.renameSync(this.path, destinationPath);
+  }
 }
 
 export class Directory extends Entry {

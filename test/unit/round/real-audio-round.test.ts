@@ -20,12 +20,13 @@ function readRecording({ voiceId, text }) {
   return readFileSync(join(__dirname, '../../fixtures/audio', voiceName, `${fileName}.wav`));
 }
 
-it('plays a whole round from real WAV files, and never asks a voice the pair that it merges', async () => {
+const playedSounds = [];
+
+beforeAll(async () => {
   const environment = await createEnvironment([SLT, RMS]);
   const { loudspeaker, speechEngine, storage } = environment;
   speechEngine.renderWord = readRecording;
   await storage.updateSettings({ rotation: 'word' });
-  const playedSounds = [];
 
   for (let roundIndex = 0; roundIndex < 6; roundIndex += 1) {
     const runner = await startRunner(environment);
@@ -35,9 +36,14 @@ it('plays a whole round from real WAV files, and never asks a voice the pair tha
       await runUntilIdle(runner.submitAnswer(target));
     }
   }
+});
 
-  const sltSounds = playedSounds.filter((sound) => sound.voiceId === SLT.identifier);
+it('plays every trial from a clip of a real WAV file', () => {
   expect(listDistinct(playedSounds, 'source')).toEqual(['clip']);
+});
+
+it('never asks a voice the pair that it merges', () => {
+  const sltSounds = playedSounds.filter((sound) => sound.voiceId === SLT.identifier);
   expect(listDistinct(sltSounds, 'pairId')).toEqual([
     'kit-fleece:grin-green',
     'kit-fleece:list-least',

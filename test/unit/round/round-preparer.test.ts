@@ -15,7 +15,7 @@ async function enableAllVoices({ storage }) {
 }
 
 describe('voice rotation', () => {
-  it('gives each of three rounds one other voice', async () => {
+  it('uses a different voice in each of three rounds', async () => {
     const environment = await createEnvironment();
     const voiceNames = [];
     for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
@@ -175,12 +175,12 @@ describe('a prefetch', () => {
     await startRound(environment, request);
     expect(environment.speechEngine.synthesisRequests).toEqual([]);
   });
+});
 
-  it('does not make two rounds alike', async () => {
-    const environment = await createEnvironment();
-    const listQuestions = ({ trials }) => trials.map((trial) => [trial.pairId, trial.target]);
-    expect(listQuestions(await startRound(environment))).not.toEqual(
-      listQuestions(await startRound(environment)),
-    );
-  });
+it('asks different questions in consecutive rounds', async () => {
+  const environment = await createEnvironment();
+  const listQuestions = ({ trials }) => trials.map((trial) => [trial.pairId, trial.target]);
+  expect(listQuestions(await startRound(environment))).not.toEqual(
+    listQuestions(await startRound(environment)),
+  );
 });
