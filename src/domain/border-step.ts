@@ -4,6 +4,7 @@ import { countUnheardPairs, hasNewWordsRound } from './pair-selection';
 import { PAIRS_PER_ROUND } from './round';
 import type { RoundMode, RoundRequest } from './round';
 import { getScoreBand } from './score';
+import { RECOMMENDED_VOICE_COUNT } from './trial-generation';
 
 /** From this probability, a border without a score is practiced as a weak one. */
 const MIN_WEAK_PROBABILITY = 0.9;
@@ -12,7 +13,6 @@ const MAX_CHANCE_SCORE = 60;
 const MIN_CHANCE_ANSWER_COUNT = 20;
 const ROUNDS_BETWEEN_TRAININGS = 12;
 const REVIEW_AGE_MS = 21 * 24 * 60 * 60 * 1000;
-const RECOMMENDED_VOICE_COUNT = 3;
 
 type RoundReason =
   'findWeakBorders' | 'firstScore' | 'weakBorder' | 'newWords' | 'abx' | 'review' | 'keepFresh';

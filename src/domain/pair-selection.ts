@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { Catalog, WordPair } from './border';
 import type { LearnerProgress } from './progress';
 import { shuffleItems } from './random';
@@ -12,7 +14,7 @@ export function getCorePairs(catalog: Catalog, borderId: string): WordPair[] {
   return catalog.getPairs(borderId).filter((pair) => pair.isCore);
 }
 
-function getFurtherPairs(catalog: Catalog, borderId: string): WordPair[] {
+export function getFurtherPairs(catalog: Catalog, borderId: string): WordPair[] {
   return catalog.getPairs(borderId).filter((pair) => !pair.isCore);
 }
 
@@ -70,5 +72,5 @@ function rankPairs(pairs: readonly WordPair[], input: PairSelectionInput): WordP
     input.isKnownMerged(pair)
       ? Number.MAX_SAFE_INTEGER
       : (input.progress.pairs[pair.id]?.lastSequenceNumber ?? 0);
-  return [...pairs].sort((left, right) => getRank(left) - getRank(right));
+  return sortBy(pairs, [getRank]);
 }

@@ -46,6 +46,21 @@ export function getBorderProgress(progress: LearnerProgress, borderId: string): 
   return progress.borders[borderId] ?? EMPTY_BORDER_PROGRESS;
 }
 
+export function updateBorderProgress(
+  progress: LearnerProgress,
+  borderId: string,
+  changes: Partial<BorderProgress>,
+): LearnerProgress {
+  const border = { ...getBorderProgress(progress, borderId), ...changes };
+  return { ...progress, borders: { ...progress.borders, [borderId]: border } };
+}
+
+export function applyTrainingVisit(progress: LearnerProgress, borderId: string): LearnerProgress {
+  return updateBorderProgress(progress, borderId, {
+    roundCountAtLastTraining: progress.finishedRoundCount,
+  });
+}
+
 /** Returns the progress after round, and the round's result. The only code that changes a score. */
 export function applyRound(
   progress: LearnerProgress,

@@ -33,7 +33,7 @@ export function createRoundState(round: Round): RoundState {
 export function reduceRoundState(state: RoundState, event: RoundEvent): RoundState {
   switch (event.type) {
     case 'targetStarted':
-      return state.phase === 'listening' && !isHeld(state)
+      return state.phase === 'listening' && !state.isPaused && !state.isComparing
         ? { ...state, phase: 'answering' }
         : state;
     case 'answered': {
@@ -75,10 +75,6 @@ export function findComparableTrial(state: RoundState): Trial | undefined {
   const answeredIndex = state.phase === 'feedback' ? state.trialIndex : state.trialIndex - 1;
   const trial = state.round.trials[answeredIndex];
   return trial && !isTrialCorrect(trial) ? trial : undefined;
-}
-
-function isHeld(state: RoundState): boolean {
-  return state.isPaused || state.isComparing;
 }
 
 /** An unanswered trial that was interrupted must play again before it accepts an answer. */

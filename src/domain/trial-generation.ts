@@ -9,7 +9,7 @@ import type { RoundMode, Trial } from './round';
 export const NATURAL_PITCH = 1;
 const PITCHES = [0.9, NATURAL_PITCH, 1.1];
 
-/** With fewer eligible voices than this, the pitch varies between trials. */
+/** With fewer eligible voices than this, the pitch varies and the app suggests more voices. */
 export const RECOMMENDED_VOICE_COUNT = 3;
 
 /** A trial before it has an id and its voices. */

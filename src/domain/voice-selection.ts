@@ -1,4 +1,5 @@
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
+import * as v from 'valibot';
 
 import type { Accent, DeviceVoice, Voice } from './voice';
 import { getAccent, normalizeEnglishLanguage, UNSPECIFIED_LANGUAGE } from './voice-dialect';
@@ -17,6 +18,16 @@ const GENERATED_NAME_PATTERN = /^(?:[A-Z]{2}|English) voice (\d+)$/;
 const NAME_SUFFIX_PATTERN = /\s*[(（].*$/;
 const IDENTIFIER_PATTERN = /^eng?[-_]|^\w+\.\w+\.\w|_/i;
 
+/** The entries come from third-party engines, so any field can be missing. */
+const DeviceVoiceSchema = v.object({
+  identifier: v.pipe(v.string(), v.regex(/\S/)),
+  name: v.fallback(v.string(), ''),
+  language: v.string(),
+  quality: v.fallback(v.string(), 'Default'),
+  isNetworkRequired: v.fallback(v.boolean(), false),
+  isInstalled: v.fallback(v.boolean(), true),
+});
+
 export function formatGeneratedVoiceName(accent: Accent, voiceNumber: number): string {
   return `${accent === 'other' ? 'English' : accent} voice ${voiceNumber}`;
 }
@@ -27,20 +38,9 @@ export function parseGeneratedVoiceNumber(name: string): number | null {
   return digits === undefined ? null : Number(digits);
 }
 
-/** The entries come from third-party engines, so any field can be missing. */
-function parseDeviceVoice(entry: Partial<DeviceVoice> | null | undefined): DeviceVoice[] {
-  if (typeof entry?.identifier !== 'string' || typeof entry.language !== 'string') return [];
-  if (entry.identifier.trim() === '') return [];
-  return [
-    {
-      identifier: entry.identifier,
-      name: typeof entry.name === 'string' ? entry.name : '',
-      language: entry.language,
-      quality: entry.quality ?? 'Default',
-      isNetworkRequired: entry.isNetworkRequired === true,
-      isInstalled: entry.isInstalled !== false,
-    },
-  ];
+function parseDeviceVoice(entry: unknown): DeviceVoice[] {
+  const result = v.safeParse(DeviceVoiceSchema, entry);
+  return result.success ? [result.output] : [];
 }
 
 function createCandidate(deviceVoice: DeviceVoice): Candidate[] {
@@ -61,16 +61,16 @@ function selectOfferedCandidates(candidates: readonly Candidate[]): Candidate[] 
   return preferred.length > 0 ? preferred : candidates.filter(({ kind }) => kind === 'robotic');
 }
 
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 /** Orders by talker, best tier first. The order of an engine's list changes between launches. */
-function compareCandidates(left: Candidate, right: Candidate): number {
-  return (
-    compareText(left.talkerId, right.talkerId) ||
-    getQualityRank(right.deviceVoice) - getQualityRank(left.deviceVoice) ||
-    compareText(left.deviceVoice.identifier, right.deviceVoice.identifier)
+function sortCandidates(candidates: readonly Candidate[]): Candidate[] {
+  return orderBy(
+    candidates,
+    [
+      'talkerId',
+      ({ deviceVoice }) => getQualityRank(deviceVoice),
+      ({ deviceVoice }) => deviceVoice.identifier,
+    ],
+    ['asc', 'desc', 'asc'],
   );
 }
 
@@ -83,7 +83,7 @@ function findReadableName({ name, identifier }: DeviceVoice): string | null {
 /** Returns one voice per English talker that is fit to learn from and works offline. */
 export function selectUsableVoices(deviceVoices: readonly DeviceVoice[]): Voice[] {
   const candidates = deviceVoices.flatMap(parseDeviceVoice).flatMap(createCandidate);
-  const sortedCandidates = selectOfferedCandidates(candidates).sort(compareCandidates);
+  const sortedCandidates = sortCandidates(selectOfferedCandidates(candidates));
 
   const generatedNameCounts = new Map<Accent, number>();
   function generateName(accent: Accent): string {
@@ -102,7 +102,8 @@ export function selectUsableVoices(deviceVoices: readonly DeviceVoice[]): Voice[
         language,
         accent,
         quality: getQuality(deviceVoice),
-        isEnabled: accent === 'US',
+        // reconcileVoices sets the remaining fields.
+        isEnabled: false,
         isAvailable: true,
         excludedBorderIds: [],
         mergedBorderIds: [],

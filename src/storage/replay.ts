@@ -1,5 +1,10 @@
-import { applyRound, EMPTY_PROGRESS, getBorderProgress } from '../domain/progress';
-import type { BorderProgress, LearnerProgress, PairProgress } from '../domain/progress';
+import {
+  applyRound,
+  EMPTY_PROGRESS,
+  getBorderProgress,
+  updateBorderProgress,
+} from '../domain/progress';
+import type { LearnerProgress, PairProgress } from '../domain/progress';
 import type { RoundResult } from '../domain/round';
 import { processInBatches } from './batches';
 import type { ProgressListener } from './batches';
@@ -28,16 +33,7 @@ export async function replayRoundLog(
 
   // Merged rounds can lower the score that once unlocked a border, and ABX never locks again.
   progress = applyAbxUnlocks({ ...progress, pairs }, log.abxUnlocks);
-  return { progress: applyTrainingVisits(progress, log), results };
-}
-
-export function updateBorderProgress(
-  progress: LearnerProgress,
-  borderId: string,
-  changes: Partial<BorderProgress>,
-): LearnerProgress {
-  const border = { ...getBorderProgress(progress, borderId), ...changes };
-  return { ...progress, borders: { ...progress.borders, [borderId]: border } };
+  return { progress: replayTrainingVisits(progress, log), results };
 }
 
 function applyAbxUnlocks(
@@ -50,7 +46,7 @@ function applyAbxUnlocks(
   );
 }
 
-function applyTrainingVisits(progress: LearnerProgress, log: RoundLog): LearnerProgress {
+function replayTrainingVisits(progress: LearnerProgress, log: RoundLog): LearnerProgress {
   return log.trainingVisits.reduce((updated, { borderId, previousRoundId }) => {
     const roundCount = log.rounds.findIndex((round) => round.id === previousRoundId) + 1;
     const knownRoundCount = getBorderProgress(updated, borderId).roundCountAtLastTraining ?? 0;

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import { EMPTY_PROGRESS } from '../domain/progress';
+import { applyTrainingVisit, EMPTY_PROGRESS } from '../domain/progress';
 import type { Settings } from '../domain/settings';
 import type { Voice } from '../domain/voice';
 import type { DatabaseProvider } from '../services/database';
@@ -13,7 +13,6 @@ import type { Documents } from './documents';
 import { deleteFinishedRounds } from './finished-rounds';
 import { createHistory } from './history';
 import type { History } from './history';
-import { updateBorderProgress } from './replay';
 import { createRoundOperations } from './round-operations';
 import type { RoundOperations } from './round-operations';
 import { deleteDatabaseCopies, takeSnapshot } from './snapshots';
@@ -66,9 +65,7 @@ export async function openStorage(provider: DatabaseProvider, clock: Clock): Pro
 
     recordTrainingVisit: (borderId) =>
       updateDocument('progress', reader.getProgress, (progress) =>
-        updateBorderProgress(progress, borderId, {
-          roundCountAtLastTraining: progress.finishedRoundCount,
-        }),
+        applyTrainingVisit(progress, borderId),
       ),
 
     resetProgress: () =>

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { catalog } from '../../src/content/catalog';
 import { getOppositeSide } from '../../src/domain/border';
 import type { WordPair } from '../../src/domain/border';
-import { getCorePairs, hasNewWordsRound } from '../../src/domain/pair-selection';
+import { getCorePairs, getFurtherPairs, hasNewWordsRound } from '../../src/domain/pair-selection';
 import { createSeededRandom, drawItem, generateId } from '../../src/domain/random';
 import type { RandomSource } from '../../src/domain/random';
 import { PAIRS_PER_ROUND, TRIALS_PER_ROUND } from '../../src/domain/round';
@@ -149,9 +149,7 @@ function drawFinishTimes(roundCount: number, endDate: string, random: RandomSour
 }
 
 function getPairPool(borderId: string, mode: RoundMode): readonly WordPair[] {
-  return mode === 'newWords'
-    ? catalog.getPairs(borderId).filter((pair) => !pair.isCore)
-    : getCorePairs(catalog, borderId);
+  return mode === 'newWords' ? getFurtherPairs(catalog, borderId) : getCorePairs(catalog, borderId);
 }
 
 function getCyclicItem<Item>(items: readonly Item[], index: number): Item {

@@ -2,12 +2,12 @@ import { sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import content from '../../../src/content/borders.json';
 import { catalog } from '../../../src/content/catalog';
+import { SIDES } from '../../../src/domain/border';
 import { countDistinctPairs, findHomophonePairs, findInflectedPairs } from './distinct-pairs';
 import { findPairViolations, findWordViolations } from './pair-check';
 import { countSyllables, getPronunciations } from './pronunciation';
 import { hasValidUkIpa, hasValidUsIpa, hasValidVowelRange } from './transcription-check';
 
-const SIDES = ['A', 'B'];
 const CORE_PAIR_COUNT = 5;
 const NEW_WORDS_PAIR_COUNT = 5;
 const MIN_DISTINCT_PAIR_COUNT = 400;

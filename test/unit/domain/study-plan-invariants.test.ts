@@ -1,10 +1,14 @@
 import fc from 'fast-check';
 
 import { generateLearners } from '../../../scripts/learner-simulation/learner';
-import { recordTraining, simulateStudy } from '../../../scripts/learner-simulation/study-run';
+import { simulateStudy } from '../../../scripts/learner-simulation/study-run';
 import { catalog } from '../../../src/content/catalog';
 import { canJoinMixedRound, hasNewWordsRound } from '../../../src/domain/pair-selection';
-import { EMPTY_PROGRESS, getBorderProgress } from '../../../src/domain/progress';
+import {
+  applyTrainingVisit,
+  EMPTY_PROGRESS,
+  getBorderProgress,
+} from '../../../src/domain/progress';
 import { computeBorderScore } from '../../../src/domain/score';
 import { planNextStep } from '../../../src/domain/study-plan';
 import { canVoiceSpeakBorder } from '../../../src/domain/voice';
@@ -29,7 +33,7 @@ function followPlan(voices, correctCounts, now = NOW) {
     planNextStep(createInput({ progress, voices, now, hasTakenVoicesStep: true }));
   return correctCounts.map((correctCount) => {
     const firstStep = planStep();
-    if (firstStep.kind === 'train') progress = recordTraining(progress, firstStep.borderId);
+    if (firstStep.kind === 'train') progress = applyTrainingVisit(progress, firstStep.borderId);
     const { request } = planStep();
     const progressBefore = progress;
     progress = playRound(progress, request, correctCount);
@@ -74,8 +78,13 @@ describe('planNextStep with any voices and answers', () => {
         mixed:
           new Set(borderIds).size >= 2 && borderIds.every((id) => canJoinMixedRound(catalog, id)),
       };
-      expect(borderIds).toHaveLength(mode === 'mixed' ? 5 : 1);
       expect(isValidByMode[mode]).toBe(true);
+    });
+  });
+
+  it('plans five border ids for a mixed round, and one for any other', () => {
+    assertForEveryRound(({ request: { mode, borderIds } }) => {
+      expect(borderIds).toHaveLength(mode === 'mixed' ? 5 : 1);
     });
   });
 

@@ -1,7 +1,6 @@
-import { recordTraining } from '../../../scripts/learner-simulation/study-run';
 import { catalog } from '../../../src/content/catalog';
 import { getCorePairs } from '../../../src/domain/pair-selection';
-import { EMPTY_PROGRESS } from '../../../src/domain/progress';
+import { applyTrainingVisit, EMPTY_PROGRESS } from '../../../src/domain/progress';
 import { planNextStep } from '../../../src/domain/study-plan';
 import {
   addDays,
@@ -99,7 +98,7 @@ describe('planNextStep with weak borders', () => {
 
   it('follows Train with a quiz on the same border', () => {
     const untrained = createGreenProgress({ [BORDER_ID]: { ...AT_CHANCE, ...LATEST } });
-    const progress = recordTraining(untrained, BORDER_ID);
+    const progress = applyTrainingVisit(untrained, BORDER_ID);
     expect(planStep({ progress })).toEqual(createRoundStep('AB', BORDER_ID, 'weakBorder'));
   });
 

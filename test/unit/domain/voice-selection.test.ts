@@ -98,16 +98,19 @@ describe('voice kinds', () => {
     expect(selectIds([identifier, 'com.apple.eloquence.en-US.Flo'])).toEqual([identifier]);
   });
 
-  it.each([
+  describe.each([
     'com.apple.eloquence.en-US.Flo',
     'com.apple.speech.synthesis.voice.Fred',
     'org.example.espeak-ng.en-us',
     'en-us+f3',
-  ])('offers %s only when no natural voice exists', (identifier) => {
-    expect([selectIds([identifier]), selectIds([identifier, 'Slt'])]).toEqual([
-      [identifier],
-      ['Slt'],
-    ]);
+  ])('the robotic voice %s', (identifier) => {
+    it('is offered when no natural voice exists', () => {
+      expect(selectIds([identifier])).toEqual([identifier]);
+    });
+
+    it('is not offered beside a natural voice', () => {
+      expect(selectIds([identifier, 'Slt'])).toEqual(['Slt']);
+    });
   });
 
   it.each([
@@ -199,6 +202,12 @@ describe('names', () => {
   ])('parses the generated number of %j as %j', (name, expectedNumber) => {
     expect(parseGeneratedVoiceNumber(name)).toBe(expectedNumber);
   });
+});
+
+it('keeps an entry that has only an identifier and a language', () => {
+  expect(selectUsableVoices([{ identifier: 'Slt', language: 'en-US' }])).toMatchObject([
+    { id: 'Slt', name: 'US voice 1', quality: 'Default' },
+  ]);
 });
 
 it('skips malformed entries individually', () => {
