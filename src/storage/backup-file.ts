@@ -23,7 +23,6 @@ export interface BackupSummary {
   readonly newRoundCount: number;
   readonly firstDate: string | null;
   readonly lastDate: string | null;
-  readonly exportedAt: string;
 }
 
 type BackupErrorReason =

@@ -41,7 +41,7 @@ export function createBackupOperations(connection: Connection, clock: Clock): Ba
       return serializeBackup({ ...log, exportedAt }, scaleProgress(onProgress, 0.5, 1));
     },
 
-    summarizeBackup: async ({ rounds, exportedAt }) => {
+    summarizeBackup: async ({ rounds }) => {
       const localIds = await read(readFinishedRoundIds);
       const localDates = rounds.map((round) => round.localDate).sort();
       return {
@@ -49,7 +49,6 @@ export function createBackupOperations(connection: Connection, clock: Clock): Ba
         newRoundCount: rounds.filter((round) => !localIds.has(round.id)).length,
         firstDate: localDates[0] ?? null,
         lastDate: localDates.at(-1) ?? null,
-        exportedAt,
       };
     },
 

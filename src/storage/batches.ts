@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 /** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -15,7 +17,7 @@ export async function processInBatches(
   for (let startIndex = 0; startIndex < roundCount; startIndex += ROUNDS_PER_BATCH) {
     if (startIndex > 0) {
       onProgress(startIndex / roundCount);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await delay(0);
     }
     await processBatch(startIndex, Math.min(startIndex + ROUNDS_PER_BATCH, roundCount));
   }

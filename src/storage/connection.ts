@@ -66,13 +66,13 @@ function createConnection(database: Database, workingSet: WorkingSet): Connectio
     publish(changes);
   };
 
-  const reload = async (): Promise<void> => {
+  const reloadWorkingSet = async (): Promise<void> => {
     await rollBackTransaction(database);
     publish(await runInTransaction(database, () => loadWorkingSet(database)));
     isReloadRequired = false;
   };
 
-  const enqueue = <Result>(
+  const enqueueOperation = <Result>(
     defaultReason: 'unreadable' | 'writeFailed',
     operation: () => Promise<Result>,
   ): Promise<Result> =>
@@ -82,15 +82,15 @@ function createConnection(database: Database, workingSet: WorkingSet): Connectio
   return {
     reader,
     read: (operation) =>
-      enqueue('unreadable', async () => {
-        if (isReloadRequired) await reload();
+      enqueueOperation('unreadable', async () => {
+        if (isReloadRequired) await reloadWorkingSet();
         return operation(database);
       }),
     write: (operation) =>
-      enqueue('writeFailed', async () => {
-        if (isReloadRequired) await reload();
+      enqueueOperation('writeFailed', async () => {
+        if (isReloadRequired) await reloadWorkingSet();
         return operation({ database, commit });
       }),
-    close: () => enqueue('writeFailed', () => database.close()),
+    close: () => enqueueOperation('writeFailed', () => database.close()),
   };
 }

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, orderBy } from 'es-toolkit';
 
 import type { Database, DatabaseProvider } from '../services/database';
 
@@ -29,12 +29,11 @@ export async function listDatabaseFiles(provider: DatabaseProvider): Promise<Dat
   const unreadableNames = names.filter((name) => name.startsWith(UNREADABLE_NAME_PREFIX));
   return {
     hasMainDatabase: names.includes(MAIN_DATABASE_NAME),
-    // The names sort by date within a generation, and the second sort is stable.
-    snapshots: names
-      .sort()
-      .reverse()
-      .flatMap(parseSnapshotName)
-      .sort((left, right) => right.generation - left.generation),
+    snapshots: orderBy(
+      names.flatMap(parseSnapshotName),
+      ['generation', 'localDate'],
+      ['desc', 'desc'],
+    ),
     unreadableNames,
     generation: unreadableNames.length,
   };

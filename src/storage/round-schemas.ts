@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { SIDES } from '../domain/border';
 import { ROUND_MODES, TRIALS_PER_ROUND } from '../domain/round';
 import type { CompletedRound, Round } from '../domain/round';
 import { ACCENTS } from '../domain/voice';
@@ -11,7 +12,7 @@ export const IdSchema = v.pipe(
   v.check((id) => !(id in Object.prototype)),
 );
 export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-export const SideSchema = v.picklist(['A', 'B']);
+export const SideSchema = v.picklist(SIDES);
 export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.check(isParsableDate));
 
 const LocalDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));

@@ -7,10 +7,6 @@ import type { Voice } from '../domain/voice';
 import { useStorage } from './storage-context';
 import type { WorkingSetReader } from './working-store';
 
-export function useSettings(): Settings {
-  return useStoredValue((reader) => reader.getSettings());
-}
-
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStoredValue((reader) => reader.getSettings()[key]);
 }

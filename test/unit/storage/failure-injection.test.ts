@@ -9,6 +9,7 @@ import { StorageError } from '../../../src/storage/storage-error';
 import { loadSampleRounds } from '../../fakes/sample-history';
 import {
   BORDER_ID,
+  CORRUPT_CONTENT,
   createActiveRound,
   createEnvironment,
   createRound,
@@ -19,7 +20,6 @@ import {
 
 const STORED_ROUNDS = [createRound(6), createRound(9)];
 const NEW_ROUND = createRound(8, { id: 'active', finishedAt: '2026-03-01T12:00:00.000Z' });
-const CORRUPT_CONTENT = 'This text is not an SQLite database. '.repeat(10);
 
 const OPERATIONS = Object.entries({
   updateSettings: ({ storage }) => storage.updateSettings({ speed: 0.8 }),
@@ -56,13 +56,13 @@ async function createUnreadableInstall() {
 }
 
 /**
- * Runs operate once without a failure, and then once per storage call with that call failing.
+ * Runs runOperation once without a failure, and then once per storage call with that call failing.
  * Yields each failed environment with its error, and the state that the first run produced.
  */
-async function* failEachCall(createInstall, operate, timing) {
+async function* failEachCall(createInstall, runOperation, timing) {
   const reference = await createInstall();
   const firstCallIndex = reference.getCallCount();
-  await operate(reference);
+  await runOperation(reference);
   const callCount = reference.getCallCount() - firstCallIndex;
   const expectedState = await readState(await reference.open());
   expect(callCount).toBeGreaterThan(0);
@@ -70,7 +70,7 @@ async function* failEachCall(createInstall, operate, timing) {
   for (let callIndex = 0; callIndex < callCount; callIndex += 1) {
     const environment = await createInstall();
     environment.scheduleFailure(callIndex, timing);
-    const [outcome] = await Promise.allSettled([operate(environment)]);
+    const [outcome] = await Promise.allSettled([runOperation(environment)]);
     environment.cancelFailure();
     if (outcome.status === 'rejected') expect(outcome.reason).toBeInstanceOf(StorageError);
     yield { environment, isRejected: outcome.status === 'rejected', expectedState };
@@ -78,21 +78,24 @@ async function* failEachCall(createInstall, operate, timing) {
 }
 
 describe.each(['before', 'after', 'persistent'])('a failure with timing=%s', (timing) => {
-  it.each(OPERATIONS)('at any call of %s leaves the old or the new state', async (_, operate) => {
-    const oldState = await readState((await createUsedInstall()).storage);
+  it.each(OPERATIONS)(
+    'at any call of %s leaves the old or the new state',
+    async (_, runOperation) => {
+      const oldState = await readState((await createUsedInstall()).storage);
 
-    for await (const run of failEachCall(createUsedInstall, operate, timing)) {
-      await run.environment.storage.close();
-      const state = await readState(await run.environment.open());
+      for await (const run of failEachCall(createUsedInstall, runOperation, timing)) {
+        await run.environment.storage.close();
+        const state = await readState(await run.environment.open());
 
-      const allowedStates = run.isRejected ? [oldState, run.expectedState] : [run.expectedState];
-      expect(allowedStates).toContainEqual(state);
-    }
-  });
+        const allowedStates = run.isRejected ? [oldState, run.expectedState] : [run.expectedState];
+        expect(allowedStates).toContainEqual(state);
+      }
+    },
+  );
 
-  it.each(OPERATIONS)('at any call of %s is repaired by a retry', async (_, operate) => {
-    for await (const run of failEachCall(createUsedInstall, operate, timing)) {
-      await operate(run.environment);
+  it.each(OPERATIONS)('at any call of %s is repaired by a retry', async (_, runOperation) => {
+    for await (const run of failEachCall(createUsedInstall, runOperation, timing)) {
+      await runOperation(run.environment);
 
       expect(await readState(run.environment.storage)).toEqual(run.expectedState);
       expect(await readState(await run.environment.open())).toEqual(run.expectedState);
@@ -106,23 +109,27 @@ describe.each(['before', 'after', 'persistent'])('a failure with timing=%s', (ti
   });
 
   it('at any call of takeDailySnapshot leaves an intact snapshot', async () => {
-    const operate = ({ storage }) => storage.takeDailySnapshot();
+    const runOperation = ({ storage }) => storage.takeDailySnapshot();
 
-    for await (const run of failEachCall(createUsedInstall, operate, timing)) {
+    for await (const run of failEachCall(createUsedInstall, runOperation, timing)) {
       expect(await findLatestSnapshot(run.environment.provider)).not.toBeNull();
     }
   });
 
-  it.each(RECOVERIES)('at any call of %s is repaired by a retry', async (_, operate) => {
-    for await (const run of failEachCall(createUnreadableInstall, operate, timing)) {
-      await operate(run.environment);
+  it.each(RECOVERIES)('at any call of %s is repaired by a retry', async (_, runOperation) => {
+    for await (const run of failEachCall(createUnreadableInstall, runOperation, timing)) {
+      await runOperation(run.environment);
 
       expect(await readState(await run.environment.open())).toEqual(run.expectedState);
     }
   });
 
-  it.each(RECOVERIES)('at any call of %s destroys no file', async (_, operate) => {
-    for await (const { environment } of failEachCall(createUnreadableInstall, operate, timing)) {
+  it.each(RECOVERIES)('at any call of %s destroys no file', async (_, runOperation) => {
+    for await (const { environment } of failEachCall(
+      createUnreadableInstall,
+      runOperation,
+      timing,
+    )) {
       const names = await environment.provider.listNames();
 
       expect(names.map((name) => environment.readFile(name).toString())).toContain(CORRUPT_CONTENT);

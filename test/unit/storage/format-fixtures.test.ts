@@ -28,12 +28,14 @@ function openFixtureDatabase(version) {
 }
 
 describe.each(DATABASE_VERSIONS)('a database of version %i', (version) => {
-  it('loads its settings, voices and active round', async () => {
-    expect(await readState(await openFixtureDatabase(version))).toMatchObject({
-      settings: { speed: 0.85, locale: 'de', isOnboarded: true },
-      voices: [{ name: 'Samantha', isEnabled: true }],
-      activeRound: { id: 'active' },
-    });
+  it.each([
+    ['settings', { speed: 0.85, locale: 'de', isOnboarded: true }],
+    ['voices', [{ name: 'Samantha', isEnabled: true }]],
+    ['activeRound', { id: 'active' }],
+  ])('loads its %s', async (key, expectedValue) => {
+    const state = await readState(await openFixtureDatabase(version));
+
+    expect(state[key]).toMatchObject(expectedValue);
   });
 
   it('loads its history', async () => {

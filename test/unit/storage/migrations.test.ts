@@ -7,7 +7,7 @@ const NEXT_MIGRATIONS = [
   (database) => database.execute("UPDATE finished_rounds SET note = 'migrated'"),
 ];
 
-async function migrate(provider, load = (database) => readSchemaVersion(database)) {
+async function migrateDatabase(provider, load = (database) => readSchemaVersion(database)) {
   const database = await provider.open('progress.db');
   try {
     return await migrateAndLoad(database, NEXT_MIGRATIONS, () => load(database));
@@ -19,7 +19,7 @@ async function migrate(provider, load = (database) => readSchemaVersion(database
 it('applies the pending migrations in order', async () => {
   const { provider } = await openWithRounds([createRound()]);
 
-  const rows = await migrate(provider, (database) =>
+  const rows = await migrateDatabase(provider, (database) =>
     database.query('SELECT note FROM finished_rounds'),
   );
 
@@ -28,16 +28,18 @@ it('applies the pending migrations in order', async () => {
 
 it('applies a migration only once', async () => {
   const { provider } = await openWithRounds();
-  await migrate(provider);
+  await migrateDatabase(provider);
 
-  expect(await migrate(provider)).toBe(NEXT_MIGRATIONS.length);
+  expect(await migrateDatabase(provider)).toBe(NEXT_MIGRATIONS.length);
 });
 
 it('leaves the file unchanged when the migrated data fails to load', async () => {
   const { provider, readFile } = await openWithRounds([createRound()]);
   const bytes = readFile('progress.db');
 
-  await expect(migrate(provider, () => Promise.reject(new Error('invalid')))).rejects.toThrow();
+  await expect(
+    migrateDatabase(provider, () => Promise.reject(new Error('invalid'))),
+  ).rejects.toThrow();
 
   expect(readFile('progress.db').equals(bytes)).toBe(true);
 });
@@ -55,14 +57,14 @@ it.each([
   const bytes = readFile('progress.db');
   scheduleFailure(callIndex, 'persistent');
 
-  await expect(migrate(provider)).rejects.toThrow('disk I/O error');
+  await expect(migrateDatabase(provider)).rejects.toThrow('disk I/O error');
 
   expect(readFile('progress.db').equals(bytes)).toBe(true);
 });
 
 it('refuses a newer version and leaves the file unchanged', async () => {
   const { provider, readFile, open } = await openWithRounds([createRound()]);
-  await migrate(provider);
+  await migrateDatabase(provider);
   const bytes = readFile('progress.db');
 
   await expect(open()).rejects.toMatchObject({ reason: 'newerVersion' });

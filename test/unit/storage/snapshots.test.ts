@@ -5,16 +5,15 @@ import {
   startFresh,
 } from '../../../src/storage/recovery';
 import {
+  CORRUPT_CONTENT,
   createActiveRound,
   createRound,
   openWithRounds,
-  readAllResults,
   readState,
   SAMPLE_VOICE,
 } from './storage-environment';
 
 const FIRST_SNAPSHOT_NAME = 'snapshot-0-2026-03-10.db';
-const CORRUPT_CONTENT = 'This text is not an SQLite database. '.repeat(10);
 
 async function openWithSnapshot() {
   const environment = await openWithRounds([createRound(6), createRound(9)]);
@@ -131,6 +130,20 @@ describe('recovery', () => {
     expect(await findLatestSnapshot(provider)).toMatchObject({ localDate: '2026-03-10' });
   });
 
+  it('prefers a later generation to a later date', async () => {
+    const { provider, readFile, writeFile } = await createUnreadableInstall();
+    writeFile('snapshot-1-2020-01-01.db', readFile(FIRST_SNAPSHOT_NAME));
+
+    expect(await findLatestSnapshot(provider)).toMatchObject({ generation: 1 });
+  });
+
+  it('prefers the later date within a generation', async () => {
+    const { provider, readFile, writeFile } = await createUnreadableInstall();
+    writeFile('snapshot-0-2026-03-11.db', readFile(FIRST_SNAPSHOT_NAME));
+
+    expect(await findLatestSnapshot(provider)).toMatchObject({ localDate: '2026-03-11' });
+  });
+
   it.each([CORRUPT_CONTENT, ''])('skips a snapshot that is not intact (%#)', async (content) => {
     const { provider, writeFile } = await createUnreadableInstall();
     writeFile('snapshot-0-2026-03-11.db', content);
@@ -167,16 +180,17 @@ describe('recovery', () => {
 });
 
 describe('resetProgress', () => {
-  it('deletes the progress, the history and the active round', async () => {
+  it.each([
+    ['progress', EMPTY_PROGRESS],
+    ['results', []],
+    ['activeRound', null],
+  ])('clears the stored %s', async (key, expectedValue) => {
     const { storage, open } = await openWithSnapshot();
     await storage.saveActiveRound(createActiveRound());
 
     await storage.resetProgress();
 
-    const reopened = await open();
-    expect(reopened.getProgress()).toEqual(EMPTY_PROGRESS);
-    expect(await readAllResults(reopened)).toEqual([]);
-    expect(reopened.getActiveRound()).toBeNull();
+    expect((await readState(await open()))[key]).toEqual(expectedValue);
   });
 
   it('keeps the settings and the voices', async () => {

@@ -14,6 +14,8 @@ import { createSampleRound } from '../../fakes/sample-history';
 
 export const [BORDER_ID, OTHER_BORDER_ID] = catalog.borders.map((border) => border.id);
 
+export const CORRUPT_CONTENT = 'This text is not an SQLite database. '.repeat(10);
+
 export const SAMPLE_VOICE = {
   id: 'com.apple.voice.compact.en-US.Samantha',
   talkerId: 'en-US.Samantha',

@@ -7,7 +7,6 @@ import {
   useBorderProgress,
   useProgress,
   useSetting,
-  useSettings,
   useVoices,
 } from '../../../src/storage/store-hooks';
 import {
@@ -23,7 +22,9 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = true;
 globalThis.IS_REACT_NATIVE_TEST_ENVIRONMENT = true;
 
 const HOOKS = {
-  settings: useSettings,
+  locale: function useLocale() {
+    return useSetting('locale');
+  },
   speed: function useSpeed() {
     return useSetting('speed');
   },
@@ -62,8 +63,8 @@ async function recordRenders(write) {
 }
 
 it.each([
-  ['a changed speed', (storage) => storage.updateSettings({ speed: 0.8 }), ['settings', 'speed']],
-  ['another setting', (storage) => storage.updateSettings({ locale: 'de' }), ['settings']],
+  ['a changed speed', (storage) => storage.updateSettings({ speed: 0.8 }), ['speed']],
+  ['a changed locale', (storage) => storage.updateSettings({ locale: 'de' }), ['locale']],
   ['changed voices', (storage) => storage.updateVoices(() => []), ['voices']],
   ['equal voices', (storage) => storage.updateVoices(() => [{ ...SAMPLE_VOICE }]), []],
   ['the active round', (storage) => storage.saveActiveRound(createActiveRound()), ['activeRound']],
