@@ -24,12 +24,7 @@ export interface ClipFeatures {
   readonly frames: FrameSequence;
 }
 
-/** Tells whether two words of one voice differ in more than level, timing and sample rate. */
-export function isContrastAudible(clipA: Clip, clipB: Clip): boolean {
-  return areFeaturesDistinct(extractFeatures(clipA), extractFeatures(clipB));
-}
-
-/** The first step of isContrastAudible, for a caller that yields to the event loop in between. */
+/** Separate from the comparison, so that a caller can yield to the event loop between clips. */
 export function extractFeatures(clip: Clip): ClipFeatures {
   const analysisClip = resampleForAnalysis(cropToLoudBlocks(clip));
   // Measured after resampling, so that fricative energy above 4 kHz selects no frame.
@@ -42,7 +37,7 @@ export function extractFeatures(clip: Clip): ClipFeatures {
   return { frames: computeMfccFrames(analysisClip.samples, centerIndices) };
 }
 
-/** The second step of isContrastAudible. */
+/** Tells whether two words of one voice differ in more than level, timing and sample rate. */
 export function areFeaturesDistinct(featuresA: ClipFeatures, featuresB: ClipFeatures): boolean {
   return computeContrastDb(featuresA, featuresB) >= CONTRAST_THRESHOLD_DB;
 }

@@ -1,12 +1,13 @@
 import { WaveFile } from 'wavefile';
 
-import {
-  areFeaturesDistinct,
-  extractFeatures,
-  isContrastAudible,
-} from '../../../src/audio/contrast';
 import { decodeWav, encodeWav } from '../../../src/audio/wav';
-import { createToneClip, mapSamples, prepareClip, readFixtureClip } from './test-clips';
+import {
+  createToneClip,
+  isContrastAudible,
+  mapSamples,
+  prepareClip,
+  readFixtureClip,
+} from './test-clips';
 
 const DISTINCT_PAIRS = ['slt', 'rms'].flatMap((voice) =>
   ['ship/sheep', 'sit/seat', 'rich/reach', 'list/least', 'grin/green'].map((pair) =>
@@ -21,7 +22,7 @@ function resampleClip(clip, sampleRate) {
   return decodeWav(file.toBuffer());
 }
 
-describe('isContrastAudible', () => {
+describe('the contrast check', () => {
   it.each(DISTINCT_PAIRS)('accepts raw %s and %s', (nameA, nameB) => {
     expect(isContrastAudible(readFixtureClip(nameA), readFixtureClip(nameB))).toBe(true);
   });
@@ -75,16 +76,16 @@ describe('isContrastAudible', () => {
   });
 });
 
-describe('areFeaturesDistinct on normalized clips', () => {
-  const readFeatures = (name) => extractFeatures(prepareClip(readFixtureClip(name)));
+describe('the contrast check on normalized clips', () => {
+  const readClip = (name) => prepareClip(readFixtureClip(name));
 
   it.each(DISTINCT_PAIRS)('accepts %s and %s', (nameA, nameB) => {
-    expect(areFeaturesDistinct(readFeatures(nameA), readFeatures(nameB))).toBe(true);
+    expect(isContrastAudible(readClip(nameA), readClip(nameB))).toBe(true);
   });
 
   it('rejects the merged pair', () => {
-    const mergedFeatures = readFeatures('slt/sheep-merged');
+    const mergedClip = readClip('slt/sheep-merged');
 
-    expect(areFeaturesDistinct(readFeatures('slt/ship'), mergedFeatures)).toBe(false);
+    expect(isContrastAudible(readClip('slt/ship'), mergedClip)).toBe(false);
   });
 });

@@ -1,9 +1,8 @@
 import { getClipDurationMs } from '../../../src/audio/clip';
-import { isContrastAudible } from '../../../src/audio/contrast';
 import { decodeWav } from '../../../src/audio/wav';
 import { catalog } from '../../../src/content/catalog';
 import { renderSyntheticWord } from '../../fakes/synthetic-word';
-import { prepareClip } from './test-clips';
+import { isContrastAudible, prepareClip } from './test-clips';
 
 const REQUEST = { text: 'ship', voiceId: 'en-us-x-tpf-local', speed: 1, pitch: 1 };
 

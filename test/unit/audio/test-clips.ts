@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { areFeaturesDistinct, extractFeatures } from '../../../src/audio/contrast';
 import { normalizeClip, padClip } from '../../../src/audio/normalization';
 import { decodeWav, encodeWav } from '../../../src/audio/wav';
 
@@ -13,6 +14,10 @@ export function readFixtureClip(name) {
 /** Returns the clip as the app reads it back from its cache. */
 export function prepareClip(clip) {
   return decodeWav(encodeWav(padClip(normalizeClip(clip))));
+}
+
+export function isContrastAudible(clipA, clipB) {
+  return areFeaturesDistinct(extractFeatures(clipA), extractFeatures(clipB));
 }
 
 /** Concatenates segments. Each is a sum of equal sine tones, or silence without frequenciesHz. */
