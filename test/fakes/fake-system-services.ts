@@ -10,16 +10,13 @@ import type {
   SystemSettings,
 } from '../../src/services/system-services';
 
+const START_TIME = '2026-03-10T12:00:00.000Z';
 const MINUTE_MS = 60_000;
 
-/** Runs with Date.now, and so with Jest's fake timers, from a time that can be set. */
+/** Runs with Date.now, and so with Jest's fake timers, from START_TIME. */
 export class FakeClock implements Clock {
   utcOffsetMinutes = 0;
-  private offsetMs = 0;
-
-  constructor(startTime = '2026-03-10T12:00:00.000Z') {
-    this.setTime(startTime);
-  }
+  private offsetMs = Date.parse(START_TIME) - Date.now();
 
   getNow(): Date {
     return new Date(Date.now() + this.offsetMs);
@@ -28,10 +25,6 @@ export class FakeClock implements Clock {
   getLocalDate(): string {
     const localTime = new Date(this.getNow().getTime() + this.utcOffsetMinutes * MINUTE_MS);
     return localTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
-  }
-
-  setTime(time: string): void {
-    this.offsetMs = Date.parse(time) - Date.now();
   }
 
   /** Jumps without running a timer. minuteCount may be negative. */

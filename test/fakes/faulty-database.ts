@@ -34,7 +34,7 @@ export function createFaultyDatabaseProvider(provider: DatabaseProvider): Faulty
   let failure: { callIndex: number; timing: FailureTiming } | null = null;
   let callCount = 0;
 
-  const intercept = async <Result>(
+  const interceptCall = async <Result>(
     affectingFault: DatabaseFault | null,
     call: () => Promise<Result>,
   ): Promise<Result> => {
@@ -51,26 +51,28 @@ export function createFaultyDatabaseProvider(provider: DatabaseProvider): Faulty
       WRITE_STATEMENT_PATTERN.test(sql) ? 'diskFull' : null;
     const queryFault = name === MAIN_DATABASE_NAME ? 'unreadable' : null;
     return {
-      execute: (sql) => intercept(getWriteFault(sql), () => database.execute(sql)),
-      run: (sql, parameters) => intercept(getWriteFault(sql), () => database.run(sql, parameters)),
-      query: (sql, parameters) => intercept(queryFault, () => database.query(sql, parameters)),
+      execute: (sql) => interceptCall(getWriteFault(sql), () => database.execute(sql)),
+      run: (sql, parameters) =>
+        interceptCall(getWriteFault(sql), () => database.run(sql, parameters)),
+      query: (sql, parameters) => interceptCall(queryFault, () => database.query(sql, parameters)),
       // The locks are released even by a failed close, as they are when a process ends.
-      close: () => database.close().then(() => intercept(null, () => Promise.resolve())),
+      close: () => database.close().then(() => interceptCall(null, () => Promise.resolve())),
     };
   };
 
   return {
     provider: {
-      open: (name) => intercept(null, async () => wrapDatabase(await provider.open(name), name)),
-      listNames: () => intercept(null, () => provider.listNames()),
+      open: (name) =>
+        interceptCall(null, async () => wrapDatabase(await provider.open(name), name)),
+      listNames: () => interceptCall(null, () => provider.listNames()),
       copy: (sourceName, destinationName) =>
-        intercept('diskFull', () => provider.copy(sourceName, destinationName)),
+        interceptCall('diskFull', () => provider.copy(sourceName, destinationName)),
       rename: (sourceName, destinationName) =>
-        intercept(null, async () => {
+        interceptCall(null, async () => {
           await provider.rename(sourceName, destinationName);
           if (fault === 'unreadable' && sourceName === MAIN_DATABASE_NAME) fault = null;
         }),
-      delete: (name) => intercept(null, () => provider.delete(name)),
+      delete: (name) => interceptCall(null, () => provider.delete(name)),
     },
     setFault: (nextFault) => {
       fault = nextFault;

@@ -62,7 +62,7 @@ export class MemoryFileStore implements FileStore {
     return Promise.resolve();
   }
 
-  getFile(fileUri: string): Promise<MemoryFile> {
+  private getFile(fileUri: string): Promise<MemoryFile> {
     const file = this.files.get(fileUri);
     return file ? Promise.resolve(file) : Promise.reject(new Error(`No such file: uri=${fileUri}`));
   }

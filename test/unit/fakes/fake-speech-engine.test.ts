@@ -7,13 +7,13 @@ beforeEach(() => {
   device = createFakeDevice();
 });
 
-function speak(changes = {}, signal = new AbortController().signal) {
+function speakWord(changes = {}, signal = new AbortController().signal) {
   return device.speechEngine.speak({ ...SHIP, ...changes }, { signal, onStart: jest.fn() });
 }
 
 it('resolves speak after 300 ms', async () => {
   const onEnd = jest.fn();
-  void speak().then(onEnd);
+  void speakWord().then(onEnd);
   await jest.advanceTimersByTimeAsync(299);
   expect(onEnd).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
@@ -22,18 +22,18 @@ it('resolves speak after 300 ms', async () => {
 
 it('reports a stop as completion', async () => {
   const controller = new AbortController();
-  const pendingEnd = speak({}, controller.signal);
+  const pendingEnd = speakWord({}, controller.signal);
   controller.abort();
   expect(await pendingEnd).toBe('finished');
 });
 
 it('replaces an unknown voice', () => {
-  void speak({ voiceId: 'unknown' });
+  void speakWord({ voiceId: 'unknown' });
   expect(device.loudspeaker.sounds).toMatchObject([{ voiceId: 'default' }]);
 });
 
 it('counts overlapping sounds', () => {
-  void speak();
-  void speak();
+  void speakWord();
+  void speakWord();
   expect(device.loudspeaker.overlapCount).toBe(1);
 });
