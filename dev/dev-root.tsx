@@ -3,6 +3,7 @@ import { Fragment, useState, useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
 
 import { Observable } from '../src/services/observable';
+import { ThemeProvider } from '../src/ui/theme-provider';
 import { launchApp, launchScenario } from './launch-app';
 import { describeScenario, SCENARIOS } from './scenarios/all-scenarios';
 import type { ScenarioSelection } from './scenarios/scenario-api';
@@ -50,13 +51,13 @@ export function DevRoot(): ReactNode {
     urlSelection !== null && !(urlSelection.name in SCENARIOS),
   );
   return (
-    <>
+    <ThemeProvider>
       <Fragment key={launchCount}>{element}</Fragment>
       <ScenarioPicker
         isOpen={isPickerOpen}
         onOpenChange={setIsPickerOpen}
         onSelect={(name) => void openSelection({ ...urlSelection, name })}
       />
-    </>
+    </ThemeProvider>
   );
 }

@@ -29,13 +29,11 @@ export function createRoundState(round: Round): RoundState {
   return { round, trialIndex, phase: 'listening', isPaused: false, isComparing: false };
 }
 
-/** Returns the same object when the event is not valid in state. */
+/** Returns the same object when the event is not valid in state, or changes nothing. */
 export function reduceRoundState(state: RoundState, event: RoundEvent): RoundState {
   switch (event.type) {
     case 'targetStarted':
-      return state.phase === 'listening' && !state.isPaused && !state.isComparing
-        ? { ...state, phase: 'answering' }
-        : state;
+      return isPlayingQuestion(state) ? { ...state, phase: 'answering' } : state;
     case 'answered': {
       if (state.phase !== 'answering') return state;
       const { answer, answeredAt } = event;
@@ -56,7 +54,9 @@ export function reduceRoundState(state: RoundState, event: RoundEvent): RoundSta
         ? { ...requireReplay(state), isComparing: true }
         : state;
     case 'resumed':
-      return { ...requireReplay(state), isPaused: false, isComparing: false };
+      return isPlayingQuestion(state)
+        ? state
+        : { ...requireReplay(state), isPaused: false, isComparing: false };
   }
 }
 
@@ -75,6 +75,10 @@ export function findComparableTrial(state: RoundState): Trial | undefined {
   const answeredIndex = state.phase === 'feedback' ? state.trialIndex : state.trialIndex - 1;
   const trial = state.round.trials[answeredIndex];
   return trial && !isTrialCorrect(trial) ? trial : undefined;
+}
+
+function isPlayingQuestion({ phase, isPaused, isComparing }: RoundState): boolean {
+  return phase === 'listening' && !isPaused && !isComparing;
 }
 
 /** An unanswered trial that was interrupted must play again before it accepts an answer. */

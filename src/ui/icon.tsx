@@ -24,9 +24,6 @@ export function Icon({
   const { colors } = useTheme();
   const { locale } = useLingui().i18n;
   const isMirrored = isDirectional && getDirection(locale) === 'rtl';
-  return (
-    <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
+  const icon = <Glyph aria-hidden size={size} color={colors[color]} />;
+  return isMirrored ? <View style={{ transform: [{ scaleX: -1 }] }}>{icon}</View> : icon;
 }

@@ -4,7 +4,7 @@ import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 
 import { getDirection } from '../i18n/supported-locales';
-import { useAccessibilityState } from '../services/services-context';
+import { useLayoutMetrics } from './layout-metrics';
 import { useTheme } from './theme';
 import type { ColorName } from './theme';
 import { getTextStyle, TEXT_VARIANTS } from './typography';
@@ -28,7 +28,7 @@ export function Text({
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const { locale } = useLingui().i18n;
-  const { fontScale } = useAccessibilityState();
+  const { fontScale } = useLayoutMetrics();
   const isEnglish = TEXT_VARIANTS[variant].font === 'serif';
   return (
     <NativeText

@@ -1,7 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { createContext } from 'react';
 
 import type { Side } from '../domain/border';
 import type { ScoreBand } from '../domain/score';
+import { useRequiredContext } from '../services/use-required-context';
 
 export const LIGHT_COLORS = {
   background: '#F7F5F0',
@@ -85,7 +86,15 @@ export const TOUCH_TARGET_SIZE = 48;
 export const BUTTON_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 640;
 
-export function useTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useColorScheme() === 'dark';
-  return { colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark };
+interface Theme {
+  readonly colors: Colors;
+  readonly isDark: boolean;
+}
+
+export const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
+export const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  return useRequiredContext(ThemeContext, 'ThemeContext');
 }

@@ -6,6 +6,8 @@ import { useProgress, useSetting } from '../../storage/store-hooks';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { useUpdateSettings } from '../../ui/save-hooks';
+import { Column } from '../../ui/stack';
+import { SPACING } from '../../ui/theme';
 import { useBackupExport } from '../../ui/use-backup-export';
 
 const MIN_ROUND_COUNT = 20;
@@ -19,7 +21,7 @@ export function BackupNote(): ReactNode {
   if (isDismissed || finishedRoundCount < MIN_ROUND_COUNT) return null;
 
   return (
-    <>
+    <Column gap="md" style={{ marginTop: SPACING.sm, marginBottom: SPACING.xs }}>
       <Notice
         icon={Archive}
         title={t`Keep a copy of your progress`}
@@ -28,6 +30,6 @@ export function BackupNote(): ReactNode {
         onDismiss={() => void updateSettings({ isBackupNoteDismissed: true })}
       />
       {fraction !== null && <ProgressBar fraction={fraction} />}
-    </>
+    </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import type { Border } from '../../domain/border';
@@ -14,6 +14,7 @@ import { LoadFailureNotice } from '../../ui/load-failure-notice';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { BAND_TONES, SPACING } from '../../ui/theme';
+import type { ColorName } from '../../ui/theme';
 import { useHistoryQuery } from '../../ui/use-history-query';
 import { ScoreChart } from './score-chart';
 
@@ -24,15 +25,9 @@ export const BorderChartCard = memo(function BorderChartCard({
 }: {
   readonly border: Border;
 }): ReactNode {
-  const { i18n, t } = useLingui();
+  const { i18n } = useLingui();
   const { formatPercentage } = useFormatters();
   const { recentAnswers } = useBorderProgress(border.id);
-  const [limit, setLimit] = useState(INITIAL_ROUND_LIMIT);
-  const { data, hasFailed, retry } = useHistoryQuery(
-    useCallback((history) => history.listBorderScores(border.id, limit), [border.id, limit]),
-  );
-  // The cards appear a frame before their charts are drawn.
-  const scores = useDeferredValue(data?.scores);
   const score = computeBorderScore(recentAnswers);
   const { color } = BAND_TONES[getScoreBand(score)];
   const scoreText =
@@ -52,11 +47,24 @@ export const BorderChartCard = memo(function BorderChartCard({
           {scoreText}
         </Text>
       </Row>
-      {hasFailed && <LoadFailureNotice onRetry={retry} />}
-      {score !== null && !hasFailed && <ScoreChart scores={scores} color={color} />}
-      {data?.hasOlderScores && (
-        <Button isCompact label={t`Show older rounds`} onPress={() => setLimit(limit * 4)} />
-      )}
+      {score !== null && <ScoreHistory borderId={border.id} color={color} />}
     </Card>
   );
 });
+
+function ScoreHistory({ borderId, color }: { borderId: string; color: ColorName }): ReactNode {
+  const { t } = useLingui();
+  const [limit, setLimit] = useState(INITIAL_ROUND_LIMIT);
+  const { data, hasFailed, retry } = useHistoryQuery(
+    useCallback((history) => history.listBorderScores(borderId, limit), [borderId, limit]),
+  );
+  if (hasFailed) return <LoadFailureNotice onRetry={retry} />;
+  return (
+    <>
+      <ScoreChart scores={data?.scores} color={color} />
+      {data?.hasOlderScores && (
+        <Button isCompact label={t`Show older rounds`} onPress={() => setLimit(limit * 4)} />
+      )}
+    </>
+  );
+}

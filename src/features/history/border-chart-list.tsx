@@ -1,14 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { catalog } from '../../content/catalog';
 import { getBorderProgress } from '../../domain/progress';
 import { computeBorderScore } from '../../domain/score';
 import { useProgress } from '../../storage/store-hooks';
+import { BackupNote } from './backup-note';
 import { BorderChartCard } from './border-chart-card';
 import { HistoryList } from './history-list';
 
 /** The borders that have answers: those with a score first, most recently heard on top. */
-export function BorderChartList({ header }: { readonly header: ReactElement }): ReactNode {
+export function BorderChartList(): ReactNode {
   const progress = useProgress();
   const rows = catalog.borders
     .map((border) => ({ border, ...getBorderProgress(progress, border.id) }))
@@ -28,7 +29,7 @@ export function BorderChartList({ header }: { readonly header: ReactElement }): 
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       windowSize={3}
-      ListHeaderComponent={header}
+      ListHeaderComponent={BackupNote}
     />
   );
 }

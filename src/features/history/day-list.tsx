@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TRIALS_PER_ROUND } from '../../domain/round';
 import { computePercentage } from '../../domain/score';
@@ -12,11 +12,12 @@ import type { DaySummary } from '../../storage/history';
 import { LoadFailureNotice } from '../../ui/load-failure-notice';
 import { useHistoryQuery } from '../../ui/use-history-query';
 import { AccuracyRow } from './accuracy-row';
+import { BackupNote } from './backup-note';
 import { HistoryList } from './history-list';
 
 const PAGE_SIZE = 30;
 
-export function DayList({ header }: { readonly header: ReactElement }): ReactNode {
+export function DayList(): ReactNode {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const {
     data: days,
@@ -32,7 +33,7 @@ export function DayList({ header }: { readonly header: ReactElement }): ReactNod
       initialNumToRender={8}
       windowSize={5}
       onEndReached={() => days?.length === limit && setLimit(limit + PAGE_SIZE)}
-      ListHeaderComponent={header}
+      ListHeaderComponent={BackupNote}
       ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retry} /> : null}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import type { FlatListProps } from 'react-native';
 
 import { useBottomPadding, useContentStyle } from '../../ui/screen';
@@ -13,16 +13,12 @@ interface HistoryListProps<Item> extends FlatListProps<Item> {
 export function HistoryList<Item>({ bar, ...props }: HistoryListProps<Item>): ReactNode {
   const contentStyle = useContentStyle();
   const paddingBottom = useBottomPadding(bar);
+  // On the tab, the gap after the list's header spaces the first row.
+  const paddingTop = bar === 'tabs' ? 0 : SPACING.sm;
   return (
     <FlatList
-      contentContainerStyle={[contentStyle, styles.content, { paddingBottom }]}
-      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={[contentStyle, { gap: SPACING.sm, paddingTop, paddingBottom }]}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  header: { marginBottom: SPACING.xs },
-});

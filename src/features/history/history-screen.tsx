@@ -2,18 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useProgress } from '../../storage/store-hooks';
 import { Button } from '../../ui/button';
 import { OverlappingSounds } from '../../ui/overlapping-sounds';
 import { PageTitle } from '../../ui/page-title';
-import { Screen, ScreenFrame } from '../../ui/screen';
+import { ScreenFrame, useContentStyle } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { BackupNote } from './backup-note';
 import { BorderChartList } from './border-chart-list';
 import { DayList } from './day-list';
 
@@ -22,33 +21,25 @@ export function HistoryScreen(): ReactNode {
   const { finishedRoundCount } = useProgress();
   const [view, setView] = useState<'days' | 'borders'>('days');
 
-  const header = (
-    <Column gap="md">
-      <PageTitle title={t`History`} />
-      <SegmentedControl
-        accessibilityLabel={t`History`}
-        options={[
-          { value: 'days', label: t`By day` },
-          { value: 'borders', label: t`By border` },
-        ]}
-        value={view}
-        onChange={setView}
-      />
-      <BackupNote />
-    </Column>
-  );
+  const contentStyle = useContentStyle();
+  const List = view === 'days' ? DayList : BorderChartList;
 
-  if (finishedRoundCount === 0) {
-    return (
-      <Screen bar="tabs">
-        {header}
-        <EmptyHistory />
-      </Screen>
-    );
-  }
+  // The switch is outside the lists, so that it keeps a screen reader's focus when they change.
   return (
     <ScreenFrame bar="tabs">
-      {view === 'days' ? <DayList header={header} /> : <BorderChartList header={header} />}
+      <Column gap="md" style={[contentStyle, styles.header]}>
+        <PageTitle title={t`History`} />
+        <SegmentedControl
+          accessibilityLabel={t`History`}
+          options={[
+            { value: 'days', label: t`By day` },
+            { value: 'borders', label: t`By border` },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+      </Column>
+      {finishedRoundCount === 0 ? <EmptyHistory /> : <List />}
     </ScreenFrame>
   );
 }
@@ -56,7 +47,7 @@ export function HistoryScreen(): ReactNode {
 function EmptyHistory(): ReactNode {
   const { t } = useLingui();
   return (
-    <Column gap="xl" align="center" style={styles.empty}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
       <OverlappingSounds />
       <Text
         variant="heading"
@@ -66,12 +57,19 @@ function EmptyHistory(): ReactNode {
       <Column style={styles.emptyAction}>
         <Button variant="filled" label={t`Open the map`} onPress={() => router.navigate('/')} />
       </Column>
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.xxxl,
+  },
   emptyText: { maxWidth: 260 },
   // Without an exact width, Yoga gives the button all the free height.
   emptyAction: { width: 240 },

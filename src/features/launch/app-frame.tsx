@@ -5,7 +5,9 @@ import { View } from 'react-native';
 
 import { LocalizationProvider } from '../../i18n/localization-provider';
 import { getDirection } from '../../i18n/supported-locales';
+import { LayoutMetricsProvider } from '../../ui/layout-metrics';
 import { useTheme } from '../../ui/theme';
+import { ThemeProvider } from '../../ui/theme-provider';
 import { ToastHost } from '../../ui/toast';
 import { ErrorBoundary } from './error-boundary';
 
@@ -14,15 +16,19 @@ interface AppFrameProps {
   readonly children: ReactNode;
 }
 
-/** What every screen needs: language, layout direction, status bar, notices and error recovery. */
+/** What every screen needs: language, theme, layout, status bar, notices and error recovery. */
 export function AppFrame({ localePreference, children }: AppFrameProps): ReactNode {
   return (
     <LocalizationProvider preference={localePreference}>
-      <DirectionalView>
-        <StatusBar style="auto" />
-        <ErrorBoundary>{children}</ErrorBoundary>
-        <ToastHost />
-      </DirectionalView>
+      <ThemeProvider>
+        <LayoutMetricsProvider>
+          <DirectionalView>
+            <StatusBar style="auto" />
+            <ErrorBoundary>{children}</ErrorBoundary>
+            <ToastHost />
+          </DirectionalView>
+        </LayoutMetricsProvider>
+      </ThemeProvider>
     </LocalizationProvider>
   );
 }

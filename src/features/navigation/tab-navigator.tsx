@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useDeferredValue } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,10 +17,13 @@ export function TabNavigator(): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The hidden tab mounts in an interruptible render, after the visible one is on screen.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
+        lazy: isFirstRender,
         // A hidden tab skips the renders that a finished round or a setting would cause.
         freezeOnBlur: true,
         tabBarLabelPosition: 'below-icon',

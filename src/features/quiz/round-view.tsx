@@ -1,7 +1,10 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 
 import type { Round } from '../../domain/round';
 import { findComparableTrial, getCurrentTrial } from '../../domain/round-state';
+import type { RoundState } from '../../domain/round-state';
+import type { RoundRunner } from '../../round/round-runner';
 import { Screen } from '../../ui/screen';
 import { Column } from '../../ui/stack';
 import { AnswerButtons } from './answer-buttons';
@@ -15,13 +18,22 @@ import { useRoundRunner } from './use-round-runner';
 
 export function RoundView({ round }: { readonly round: Round }): ReactNode {
   const { runner, state, hasExpired } = useRoundRunner(round);
-  const { stageSize, stageMarginTop, stageMarginBottom } = useQuizMetrics();
   const resume = (): void => runner.resume();
 
   if (hasExpired) return <ExpiredView />;
   if (state.isPaused) return <PausedView state={state} onResume={resume} />;
   if (state.phase === 'audioFailed') return <AudioFailedView state={state} onResume={resume} />;
+  return <TrialView runner={runner} state={state} />;
+}
 
+interface TrialViewProps {
+  readonly runner: RoundRunner;
+  readonly state: RoundState;
+}
+
+/** Memoized, because the navigator renders RoundView again while the round starts. */
+const TrialView = memo(function TrialView({ runner, state }: TrialViewProps): ReactNode {
+  const { stageSize, stageMarginTop, stageMarginBottom } = useQuizMetrics();
   const comparableTrial = findComparableTrial(state);
   const trial = state.isComparing && comparableTrial ? comparableTrial : getCurrentTrial(state);
   const isAnswerable = state.phase === 'answering';
@@ -60,4 +72,4 @@ export function RoundView({ round }: { readonly round: Round }): ReactNode {
       <TrialPrompt trial={trial} isAnswerable={isAnswerable} />
     </Screen>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react';
 import { clamp } from 'es-toolkit';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutMetrics } from '../../ui/layout-metrics';
@@ -31,9 +30,8 @@ interface QuizMetrics {
 /** No value depends on the trial, so nothing moves between a question and its feedback. */
 export function useQuizMetrics(): QuizMetrics {
   const { locale } = useLingui().i18n;
-  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { fontScale, isShortWindow } = useLayoutMetrics();
+  const { windowHeight, fontScale, isShortWindow } = useLayoutMetrics();
 
   const maxScale = isShortWindow ? 1.25 : 1.5;
   const scale = clamp(fontScale, 1, maxScale);
@@ -46,7 +44,7 @@ export function useQuizMetrics(): QuizMetrics {
 
   const stageMarginBottom = isShortWindow ? 0 : SPACING.sm;
   const fixedHeight = FRAME_HEIGHT + stageMarginBottom + promptHeight + answerHeight + actionHeight;
-  const availableHeight = height - insets.top - insets.bottom - fixedHeight;
+  const availableHeight = windowHeight - insets.top - insets.bottom - fixedHeight;
   const stageSize = clamp(availableHeight, MIN_STAGE_SIZE, MAX_STAGE_SIZE);
   const stageMarginTop = Math.round(Math.max(0, availableHeight - stageSize) * TOP_SPACE_RATIO);
   return {

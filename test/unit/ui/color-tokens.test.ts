@@ -1,7 +1,5 @@
 import { BAND_TONES, DARK_COLORS, LIGHT_COLORS, SIDE_TONES } from '../../../src/ui/theme';
 
-jest.mock('react-native', () => ({}));
-
 const TONES = [...Object.values(BAND_TONES), ...Object.values(SIDE_TONES)];
 const NEUTRAL_BACKGROUNDS = ['background', 'surface', 'neutralTint'];
 

@@ -1,6 +1,9 @@
+import { createContext, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAccessibilityState } from '../services/services-context';
+import { useRequiredContext } from '../services/use-required-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';
 
 const LARGE_FONT_SCALE = 1.3;
@@ -8,6 +11,7 @@ const NARROW_WINDOW_WIDTH = 360;
 const SHORT_WINDOW_HEIGHT = 700;
 
 interface LayoutMetrics {
+  readonly windowHeight: number;
   readonly screenPadding: number;
   /** The width inside screenPadding. */
   readonly contentWidth: number;
@@ -18,12 +22,28 @@ interface LayoutMetrics {
   readonly isNarrowWindow: boolean;
 }
 
-export function useLayoutMetrics(): LayoutMetrics {
+const LayoutMetricsContext = createContext<LayoutMetrics | null>(null);
+
+/** Subscribes to the window size and the font scale once, instead of in each component. */
+export function LayoutMetricsProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { width, height } = useWindowDimensions();
   const { fontScale } = useAccessibilityState();
+  const metrics = useMemo(
+    () => computeLayoutMetrics(width, height, fontScale),
+    [width, height, fontScale],
+  );
+  return <LayoutMetricsContext value={metrics}>{children}</LayoutMetricsContext>;
+}
+
+export function useLayoutMetrics(): LayoutMetrics {
+  return useRequiredContext(LayoutMetricsContext, 'LayoutMetricsContext');
+}
+
+function computeLayoutMetrics(width: number, height: number, fontScale: number): LayoutMetrics {
   const isNarrowWindow = width < NARROW_WINDOW_WIDTH;
   const screenPadding = isNarrowWindow ? SPACING.lg : SPACING.xl;
   return {
+    windowHeight: height,
     screenPadding,
     contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * screenPadding,
     fontScale,
