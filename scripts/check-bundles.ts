@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { sumBy } from 'es-toolkit';
 
-import { listFilePaths, readText, runPackageCommand } from './release-check/native-project';
+import { runPackageCommand } from './package-command';
+import { listFilePaths, readText } from './read-files';
 import { findPrivateUrlViolations } from './release-check/private-url';
 
 const REPOSITORY_ROOT = process.cwd();

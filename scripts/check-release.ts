@@ -6,11 +6,12 @@ import path from 'node:path';
 
 import { difference, xor } from 'es-toolkit';
 
+import { listFilePaths, readText } from './read-files';
 import { findAndroidViolations } from './release-check/android-checks';
 import { resolveLinkedLibraries } from './release-check/autolinking';
 import type { LinkedLibraries } from './release-check/autolinking';
 import { findIosViolations } from './release-check/ios-checks';
-import { generateNativeProject, listFilePaths, readText } from './release-check/native-project';
+import { generateNativeProject } from './release-check/native-project';
 import { findPrivateUrlViolations } from './release-check/private-url';
 
 const REPOSITORY_ROOT = process.cwd();

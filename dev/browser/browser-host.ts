@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import { lazy } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import type { Host } from '../host';
 import {
@@ -9,6 +10,9 @@ import {
 import { browserFileExchange } from './browser-file-exchange';
 import { BrowserSwitch } from './browser-switch';
 import { BrowserTimePicker } from './browser-time-picker';
+
+// Hides the inactive tab, as a phone does. By default a browser only covers it.
+enableScreens();
 
 export const createBrowserHost = once((): Host => ({
   interfaceServices: {

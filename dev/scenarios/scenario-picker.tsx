@@ -15,7 +15,7 @@ interface ScenarioPickerProps {
 /** The list of scenarios. Expo Go opens it with a handle, and a browser with "?scenario=". */
 export function ScenarioPicker({ isOpen, onOpenChange, onSelect }: ScenarioPickerProps): ReactNode {
   const { colors } = useTheme();
-  const close = (): void => onOpenChange(false);
+  const closePicker = (): void => onOpenChange(false);
 
   if (!isOpen) {
     return (
@@ -32,11 +32,11 @@ export function ScenarioPicker({ isOpen, onOpenChange, onSelect }: ScenarioPicke
     );
   }
   return (
-    <Modal transparent aria-label="Scenarios" onRequestClose={close}>
+    <Modal transparent aria-label="Scenarios" onRequestClose={closePicker}>
       <Pressable
         accessibilityRole="button"
         accessibilityLabel="Close"
-        onPress={close}
+        onPress={closePicker}
         style={styles.backdrop}
       />
       <FlatList
@@ -45,7 +45,7 @@ export function ScenarioPicker({ isOpen, onOpenChange, onSelect }: ScenarioPicke
           <ScenarioRow
             name={name}
             onPress={() => {
-              close();
+              closePicker();
               onSelect(name);
             }}
           />

@@ -1,10 +1,10 @@
 import { computeContrastDb, extractFeatures } from '../../src/audio/contrast';
 import type { Clip } from '../../src/audio/clip';
 import { normalizeClip } from '../../src/audio/normalization';
+import { prepareWav } from '../../src/audio/prepare-wav';
 import { decodeWav } from '../../src/audio/wav';
 import type { RenderedPair } from './corpus';
 import { type LevelReading, measureLevels, measureRemovedLevelDb } from './level-meter';
-import { prepareWav } from './prepare-wav';
 import type { EvaluationVoice } from './voices';
 
 export const CONDITIONS = ['plain', 'perturbed', 'perturbed, raw'] as const;

@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { chunk, sum } from 'es-toolkit';
 
 import { areFeaturesDistinct, extractFeatures } from '../../src/audio/contrast';
+import { prepareWav } from '../../src/audio/prepare-wav';
 import { decodeWav } from '../../src/audio/wav';
-import { prepareWav } from './prepare-wav';
 
 const stepDurationsMs: number[] = [];
 

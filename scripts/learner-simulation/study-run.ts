@@ -1,7 +1,6 @@
 import { catalog } from '../../src/content/catalog';
 import type { PlanInput } from '../../src/domain/border-step';
-import { applyRound, EMPTY_PROGRESS, getBorderProgress } from '../../src/domain/progress';
-import type { LearnerProgress } from '../../src/domain/progress';
+import { applyRound, applyTrainingVisit, EMPTY_PROGRESS } from '../../src/domain/progress';
 import { createSeededRandom } from '../../src/domain/random';
 import type { RoundResult } from '../../src/domain/round';
 import type { StudyStep } from '../../src/domain/study-plan';
@@ -75,7 +74,7 @@ export function simulateStudy(
     if (step.kind === 'voices') {
       input = { ...input, hasTakenVoicesStep: true };
     } else if (step.kind === 'train') {
-      input = { ...input, progress: recordTraining(input.progress, step.borderId) };
+      input = { ...input, progress: applyTrainingVisit(input.progress, step.borderId) };
     } else {
       const round = createCompletedRound({
         ...input,
@@ -91,12 +90,4 @@ export function simulateStudy(
     }
   }
   return records;
-}
-
-export function recordTraining(progress: LearnerProgress, borderId: string): LearnerProgress {
-  const border = {
-    ...getBorderProgress(progress, borderId),
-    roundCountAtLastTraining: progress.finishedRoundCount,
-  };
-  return { ...progress, borders: { ...progress.borders, [borderId]: border } };
 }

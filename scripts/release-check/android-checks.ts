@@ -4,8 +4,8 @@ import path from 'node:path';
 import { difference, uniq } from 'es-toolkit';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { readText } from '../read-files';
 import { PERMISSIONS_BY_MAVEN_ARTIFACT } from './maven-permissions';
-import { readText } from './native-project';
 
 /** docs/privacy.md gives the reason for each one. */
 const ALLOWED_PERMISSIONS = [

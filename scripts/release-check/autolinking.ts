@@ -1,4 +1,4 @@
-import { runPackageCommand } from './native-project';
+import { runPackageCommand } from '../package-command';
 
 interface ExpoModules<Module> {
   readonly modules: readonly (Module & { readonly packageName: string })[];

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { listFilePaths, readText } from './native-project';
+import { listFilePaths, readText } from '../read-files';
 
 /** Permission prompts, background modes, and keys that expose Documents in the Files app. */
 const FORBIDDEN_INFO_KEY_PATTERN =

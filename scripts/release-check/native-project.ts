@@ -1,18 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'index.ts', 'assets', 'modules', 'plugins'];
+import { runPackageCommand } from '../package-command';
 
-/** Runs a command of an installed package without network access, and returns its stdout. */
-export function runPackageCommand(commandArguments: readonly string[], directory: string): string {
-  return execFileSync('npx', ['--no', '--', ...commandArguments], {
-    cwd: directory,
-    encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-}
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'index.ts', 'assets', 'modules', 'plugins'];
 
 /** Generates android/ and ios/ in outputDirectory, because prebuild also edits package.json. */
 export function generateNativeProject(repositoryRoot: string, outputDirectory: string): void {
@@ -26,14 +17,4 @@ export function generateNativeProject(repositoryRoot: string, outputDirectory: s
     path.join(outputDirectory, 'node_modules'),
   );
   runPackageCommand(['expo', 'prebuild', '--no-install'], outputDirectory);
-}
-
-export function listFilePaths(directory: string): string[] {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name));
-}
-
-export function readText(...pathSegments: string[]): string {
-  return readFileSync(path.join(...pathSegments), 'utf8');
 }

@@ -1,4 +1,4 @@
-import { readText } from './native-project';
+import { readText } from '../read-files';
 
 const PRIVATE_SETTINGS_URL_PATTERN = /app-prefs|prefs:root/i;
 

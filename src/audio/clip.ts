@@ -4,10 +4,6 @@ export interface Clip {
   readonly sampleRate: number;
 }
 
-export function getClipDurationMs(clip: Clip): number {
-  return (clip.samples.length / clip.sampleRate) * 1000;
-}
-
 export function convertMsToSampleCount(durationMs: number, sampleRate: number): number {
   return Math.round((durationMs * sampleRate) / 1000);
 }

@@ -1,6 +1,6 @@
 import type { Border } from './border';
 import type { Voice } from './voice';
-import { formatGeneratedVoiceName, parseGeneratedVoiceNumber } from './voice-selection';
+import { formatGeneratedVoiceName, parseGeneratedVoiceNumber } from './voice-name';
 
 interface ReconciliationInput {
   readonly storedVoices: readonly Voice[];

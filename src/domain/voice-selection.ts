@@ -5,6 +5,7 @@ import type { Accent, DeviceVoice, Voice } from './voice';
 import { getAccent, normalizeEnglishLanguage, UNSPECIFIED_LANGUAGE } from './voice-dialect';
 import { classifyVoice, getQuality, getQualityRank, getTalkerId } from './voice-identifier';
 import type { VoiceKind } from './voice-identifier';
+import { findReadableName, formatGeneratedVoiceName } from './voice-name';
 
 interface Candidate {
   readonly deviceVoice: DeviceVoice;
@@ -12,11 +13,6 @@ interface Candidate {
   readonly language: string;
   readonly kind: VoiceKind;
 }
-
-const GENERATED_NAME_PATTERN = /^(?:[A-Z]{2}|English) voice (\d+)$/;
-/** A tier or language in parentheses, as in "Ava (Premium)". iOS localizes its text. */
-const NAME_SUFFIX_PATTERN = /\s*[(（].*$/;
-const IDENTIFIER_PATTERN = /^eng?[-_]|^\w+\.\w+\.\w|_/i;
 
 /** The entries come from third-party engines, so any field can be missing. */
 const DeviceVoiceSchema = v.object({
@@ -27,16 +23,6 @@ const DeviceVoiceSchema = v.object({
   isNetworkRequired: v.fallback(v.boolean(), false),
   isInstalled: v.fallback(v.boolean(), true),
 });
-
-export function formatGeneratedVoiceName(accent: Accent, voiceNumber: number): string {
-  return `${accent === 'other' ? 'English' : accent} voice ${voiceNumber}`;
-}
-
-/** Returns 3 for "US voice 3", and null for a name that the engine supplied. */
-export function parseGeneratedVoiceNumber(name: string): number | null {
-  const digits = GENERATED_NAME_PATTERN.exec(name)?.[1];
-  return digits === undefined ? null : Number(digits);
-}
 
 function parseDeviceVoice(entry: unknown): DeviceVoice[] {
   const result = v.safeParse(DeviceVoiceSchema, entry);
@@ -72,12 +58,6 @@ function sortCandidates(candidates: readonly Candidate[]): Candidate[] {
     ],
     ['asc', 'desc', 'asc'],
   );
-}
-
-function findReadableName({ name, identifier }: DeviceVoice): string | null {
-  const shortName = name.replace(NAME_SUFFIX_PATTERN, '').trim();
-  const isReadable = name !== identifier && shortName !== '' && !IDENTIFIER_PATTERN.test(shortName);
-  return isReadable ? shortName : null;
 }
 
 /** Returns one voice per English talker that is fit to learn from and works offline. */

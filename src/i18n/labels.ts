@@ -6,7 +6,7 @@ import type { Border, BorderGroup, Side } from '../domain/border';
 import type { RoundMode } from '../domain/round';
 import { MIN_SCORED_ANSWER_COUNT } from '../domain/score';
 import type { Accent, Voice } from '../domain/voice';
-import { parseGeneratedVoiceNumber } from '../domain/voice-selection';
+import { parseGeneratedVoiceNumber } from '../domain/voice-name';
 
 export const GROUP_TITLES: Record<BorderGroup, MessageDescriptor> = {
   shortLong: msg({ message: 'Short and long', comment: 'Heading of a group of vowel pairs.' }),

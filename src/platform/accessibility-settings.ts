@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 
+import { Observable } from '../services/observable';
 import type { AccessibilitySettings, AccessibilityState } from '../services/system-services';
 
 const ANNOUNCEMENT_LATENCY_MS = 500;
@@ -16,11 +17,11 @@ function announceAndWait(text: string): Promise<void> {
   const timeoutMs = Platform.OS === 'ios' ? 2 * estimatedMs : estimatedMs;
 
   return new Promise((resolve) => {
-    const timer = setTimeout(finish, Math.min(timeoutMs, MAX_ANNOUNCEMENT_MS));
+    const timer = setTimeout(finishAnnouncement, Math.min(timeoutMs, MAX_ANNOUNCEMENT_MS));
     const subscription = AccessibilityInfo.addEventListener('announcementFinished', (event) => {
-      if (event.announcement === text) finish();
+      if (event.announcement === text) finishAnnouncement();
     });
-    function finish(): void {
+    function finishAnnouncement(): void {
       clearTimeout(timer);
       subscription.remove();
       resolve();
@@ -31,18 +32,15 @@ function announceAndWait(text: string): Promise<void> {
 
 /** The system subscriptions last as long as the process. */
 export function createAccessibilitySettings(): AccessibilitySettings {
-  const listeners = new Set<() => void>();
-  let state: AccessibilityState = {
+  const state = new Observable<AccessibilityState>({
     isScreenReaderEnabled: false,
     isReduceMotionEnabled: false,
     fontScale: Dimensions.get('window').fontScale,
-  };
+  });
 
   function updateState(changes: Partial<AccessibilityState>): void {
-    const nextState = { ...state, ...changes };
-    if (isEqual(nextState, state)) return;
-    state = nextState;
-    listeners.forEach((listener) => listener());
+    const nextState = { ...state.getValue(), ...changes };
+    if (!isEqual(nextState, state.getValue())) state.setValue(nextState);
   }
   function setScreenReader(isScreenReaderEnabled: boolean): void {
     updateState({ isScreenReaderEnabled });
@@ -60,11 +58,9 @@ export function createAccessibilitySettings(): AccessibilitySettings {
   );
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    announce: (text) => (state.isScreenReaderEnabled ? announceAndWait(text) : Promise.resolve()),
+    getState: state.getValue,
+    subscribe: state.subscribe,
+    announce: (text) =>
+      state.getValue().isScreenReaderEnabled ? announceAndWait(text) : Promise.resolve(),
   };
 }

@@ -30,14 +30,14 @@ export function createDeviceSpeechEngine(): SpeechEngine {
       const abortError = new Error(`synthesizeToFile was aborted: fileUri=${fileUri}`);
       if (signal.aborted) throw abortError;
 
-      function abort(): void {
+      function abortRequest(): void {
         cancelRequest(requestId);
         reject(abortError);
       }
-      signal.addEventListener('abort', abort);
+      signal.addEventListener('abort', abortRequest);
       speechSynthesisModule
         .synthesizeToFile(requestId, utterance, fileUri)
-        .finally(() => signal.removeEventListener('abort', abort))
+        .finally(() => signal.removeEventListener('abort', abortRequest))
         .then(() => resolve(), reject);
     });
 

@@ -3,6 +3,7 @@ import { backupDatabaseAsync, defaultDatabaseDirectory, openDatabaseAsync } from
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Database, DatabaseProvider } from '../services/database';
+import { deleteIfPresent, runAsync } from './file-operations';
 
 /** SQLite's only side file in its default journal mode, which the app never changes. */
 const JOURNAL_SUFFIX = '-journal';
@@ -15,10 +16,7 @@ export function createExpoDatabaseProvider(): DatabaseProvider {
   // defaultDatabaseDirectory is a path, and expo-file-system takes a URI.
   const directory = new Directory(`file://${String(defaultDatabaseDirectory)}`);
 
-  const deleteFile = (fileName: string): void => {
-    const file = new File(directory, fileName);
-    if (file.exists) file.delete();
-  };
+  const deleteFile = (fileName: string): void => deleteIfPresent(new File(directory, fileName));
 
   return {
     open: async (name) => wrapDatabase(await openConnection(name)),
@@ -80,9 +78,4 @@ function wrapDatabase(connection: SQLiteDatabase): Database {
     query: (sql, parameters = []) => connection.getAllAsync(sql, [...parameters]),
     close: () => connection.closeAsync(),
   };
-}
-
-/** Turns an exception of a synchronous expo-file-system call into a rejection. */
-function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return Promise.resolve().then(operation);
 }

@@ -3,13 +3,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '../services/file-exchange';
+import { deleteIfPresent } from './file-operations';
 
 export function createFileExchange(): FileExchange {
   return {
     async shareJsonFile(fileName, text) {
       // An Android app can read the file after shareAsync resolves, so the next export deletes it.
       const exportDirectory = new Directory(Paths.cache, 'exports');
-      if (exportDirectory.exists) exportDirectory.delete();
+      deleteIfPresent(exportDirectory);
       exportDirectory.create();
 
       const file = new File(exportDirectory, fileName);

@@ -1,15 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileInfo, FileStore } from '../services/file-store';
-
-/** Turns the result or the exception of a synchronous expo-file-system call into a promise. */
-function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(operation()));
-}
-
-function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
-}
+import { deleteIfPresent, runAsync } from './file-operations';
 
 function listFiles(directoryUri: string): FileInfo[] {
   const directory = new Directory(directoryUri);

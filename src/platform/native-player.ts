@@ -35,7 +35,7 @@ export function createNativePlayerStarter(): StartNativePlayer {
     playerCount += 1;
     clearTimeout(idleTimer);
 
-    function release(): void {
+    function releasePlayer(): void {
       subscription.remove();
       // pause() gives up Android's audio focus, remove() prevents the automatic resume, and
       // release() frees the decoder, of which Android grants only a few.
@@ -54,9 +54,9 @@ export function createNativePlayerStarter(): StartNativePlayer {
     try {
       player.loop = isLooping;
       player.play();
-      return { isPlaying: () => player.playing, release };
+      return { isPlaying: () => player.playing, release: releasePlayer };
     } catch {
-      release();
+      releasePlayer();
       return null;
     }
   };

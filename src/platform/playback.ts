@@ -52,20 +52,20 @@ export async function runPlayback(
   };
 
   const releaseSound = once(startSound(reporter));
-  function interrupt(): void {
+  function interruptSound(): void {
     reporter.reportEnd('interrupted');
     // Synchronous, so that the stop reaches the engine before the caller's next sound does.
     releaseSound(false);
   }
-  signal.addEventListener('abort', interrupt);
-  const unsubscribeFromForeground = subscribeToForeground(interrupt);
+  signal.addEventListener('abort', interruptSound);
+  const unsubscribeFromForeground = subscribeToForeground(interruptSound);
 
   let end: PlaybackEnd | undefined;
   try {
     end = await outcome;
     return end;
   } finally {
-    signal.removeEventListener('abort', interrupt);
+    signal.removeEventListener('abort', interruptSound);
     unsubscribeFromForeground();
     releaseSound(end === 'finished');
   }

@@ -9,21 +9,21 @@ export function useEffectWhileFocused(effect: () => (() => void) | undefined): v
   const navigation = useNavigation();
   useEffect(() => {
     let run: { cleanUp: (() => void) | undefined } | null = null;
-    const start = (): void => {
+    const startEffect = (): void => {
       run ??= { cleanUp: effect() };
     };
-    const stop = (): void => {
+    const stopEffect = (): void => {
       run?.cleanUp?.();
       run = null;
     };
 
-    if (navigation.isFocused()) start();
-    const removeFocusListener = navigation.addListener('focus', start);
-    const removeBlurListener = navigation.addListener('blur', stop);
+    if (navigation.isFocused()) startEffect();
+    const removeFocusListener = navigation.addListener('focus', startEffect);
+    const removeBlurListener = navigation.addListener('blur', stopEffect);
     return () => {
       removeFocusListener();
       removeBlurListener();
-      stop();
+      stopEffect();
     };
   }, [navigation, effect]);
 }

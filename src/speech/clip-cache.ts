@@ -1,5 +1,5 @@
 import type { Clip } from '../audio/clip';
-import { normalizeClip, padClip } from '../audio/normalization';
+import { prepareWav } from '../audio/prepare-wav';
 import { decodeWav, encodeWav } from '../audio/wav';
 import type { FileStore } from '../services/file-store';
 import type { Utterance } from '../services/speech-engine';
@@ -81,8 +81,7 @@ export class ClipCache {
     await fileStore.createDirectory(this.directory.uri);
     try {
       await this.engine.synthesizeToFile(utterance, temporaryUri, signal);
-      const rawClip = decodeWav(await fileStore.readBytes(temporaryUri));
-      const bytes = encodeWav(padClip(normalizeClip(rawClip)));
+      const bytes = prepareWav(await fileStore.readBytes(temporaryUri));
       await fileStore.writeFile(temporaryUri, bytes);
       await fileStore.moveFile(temporaryUri, clipUri);
       await this.directory.addFile(clipUri, bytes.length);

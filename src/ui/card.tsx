@@ -7,6 +7,10 @@ import { Column } from './stack';
 import { Text } from './text';
 import { RADIUS, SPACING, useTheme } from './theme';
 
+const CARD_BORDER_WIDTH = 1;
+/** The padding and border on each side of a card's content. */
+export const CARD_INSET = SPACING.lg + CARD_BORDER_WIDTH;
+
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.surface, borderColor: colors.divider };
@@ -42,6 +46,11 @@ export function ListCard({ title, role, children }: ListCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, gap: SPACING.sm, borderRadius: RADIUS.card, borderWidth: 1 },
+  card: {
+    padding: SPACING.lg,
+    gap: SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: CARD_BORDER_WIDTH,
+  },
   list: { paddingVertical: 0, gap: 0 },
 });

@@ -57,7 +57,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
-  const { isOverflowing, measure } = useOverflow();
+  const { isOverflowing, recordHeights } = useOverflow();
   const { isLargeText } = useLayoutMetrics();
   const paddingBottom = useBottomPadding(bar);
   const isFooterPinned = Boolean(footer) && (isFooterAlwaysPinned || !isLargeText);
@@ -66,8 +66,8 @@ export function Screen({
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[contentStyle, styles.body, !isFooterPinned && { paddingBottom }]}
-        onLayout={({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height })}
-        onContentSizeChange={(_, height) => measure({ content: height })}
+        onLayout={({ nativeEvent }) => recordHeights({ viewport: nativeEvent.layout.height })}
+        onContentSizeChange={(_, height) => recordHeights({ content: height })}
       >
         {children}
         {footer && !isFooterPinned && <View style={styles.scrollingFooter}>{footer}</View>}
@@ -84,14 +84,17 @@ export function Screen({
 }
 
 /** Tells whether content scrolls under the footer, which then needs an edge. */
-function useOverflow(): { isOverflowing: boolean; measure: (heights: Partial<Heights>) => void } {
+function useOverflow(): {
+  isOverflowing: boolean;
+  recordHeights: (heights: Partial<Heights>) => void;
+} {
   const heightsRef = useRef<Heights>({ viewport: Infinity, content: 0 });
   const [isOverflowing, setIsOverflowing] = useState(false);
-  const measure = (heights: Partial<Heights>): void => {
+  const recordHeights = (heights: Partial<Heights>): void => {
     const { viewport, content } = Object.assign(heightsRef.current, heights);
     setIsOverflowing(content > viewport + SPACING.md);
   };
-  return { isOverflowing, measure };
+  return { isOverflowing, recordHeights };
 }
 
 const styles = StyleSheet.create({

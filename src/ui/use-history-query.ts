@@ -8,7 +8,7 @@ interface HistoryQuery<Data> {
   /** Undefined until the first result. The previous result stays while a new one loads. */
   readonly data: Data | undefined;
   readonly hasFailed: boolean;
-  readonly retry: () => void;
+  readonly retryQuery: () => void;
 }
 
 /** Runs a memoized query, and again after each change to the history. */
@@ -34,6 +34,6 @@ export function useHistoryQuery<Data>(
   return {
     data: state.data,
     hasFailed: state.hasFailed,
-    retry: () => setAttemptCount((count) => count + 1),
+    retryQuery: () => setAttemptCount((count) => count + 1),
   };
 }

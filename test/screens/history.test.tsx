@@ -21,7 +21,25 @@ const createDailyRounds = (dayCount) =>
 
 const getDayLabels = () => queryButtonsByLabel(DAY_LABEL_PATTERN).map(getLabel);
 
+it('keeps the view switch mounted, so that a screen reader keeps its focus', async () => {
+  await launchOnNewPhone('/history', { rounds: createRounds(6) });
+  const option = screen.getByRole('radio', { name: 'By border' });
+
+  await selectOption('By border');
+
+  expect(option).toBeOnTheScreen();
+});
+
 describe('by day', () => {
+  it('has loaded the days before the tab is first opened', async () => {
+    const phone = await launchOnNewPhone('/', { rounds: createRounds(6) });
+    phone.database.setFault('unreadable');
+
+    await selectTab('History');
+
+    expect(getDayLabels()).toHaveLength(1);
+  });
+
   it('lists the days, newest first, with rounds and accuracy', async () => {
     await launchOnNewPhone('/history', {
       rounds: [createRoundDaysAgo(1, 4), ...createRounds(6, 9)],
@@ -88,9 +106,10 @@ describe('by day', () => {
   });
 
   it('loads the days on Try again after a failed query', async () => {
-    const phone = await launchOnNewPhone('/', { rounds: createRounds(6) });
+    const phone = await launchOnNewPhone('/history', { rounds: createRounds(6) });
+    await selectOption('By border');
     phone.database.setFault('unreadable');
-    await selectTab('History');
+    await selectOption('By day');
     phone.database.setFault(null);
 
     await pressButton('Try again');

@@ -38,7 +38,8 @@ it('holds the round when the headphones are unplugged between two words', async 
   await performAction(() => phone.audioPlayer.interruptRoute());
   await advanceTime(3000);
 
-  expect([getPlayedWords(phone), queryButton('Resume') !== null]).toEqual([[], true]);
+  expect(getPlayedWords(phone)).toEqual([]);
+  expect(getButton('Resume')).toBeOnTheScreen();
 });
 
 describe('quitting', () => {

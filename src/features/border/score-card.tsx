@@ -32,14 +32,9 @@ export function ScoreCard({ border }: { readonly border: Border }): ReactNode {
   return (
     <Card accessible style={[styles.card, score === null && { gap: 2 }]}>
       {score === null ? (
-        <>
-          <Text variant="heading">
-            {answerCount > 0 ? formatAnswerProgress(i18n, answerCount) : t`No score yet`}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t`Guessing scores about ${chance}.`}
-          </Text>
-        </>
+        <Text variant="heading">
+          {answerCount > 0 ? formatAnswerProgress(i18n, answerCount) : t`No score yet`}
+        </Text>
       ) : (
         <>
           <Row gap="md" align="baseline" style={styles.scoreRow}>
@@ -54,9 +49,9 @@ export function ScoreCard({ border }: { readonly border: Border }): ReactNode {
           {misheardSide && (
             <Text variant="captionStrong">{formatConfusion(i18n, border, misheardSide)}</Text>
           )}
-          <Text variant="caption" color="textMuted">{t`Guessing scores about ${chance}.`}</Text>
         </>
       )}
+      <Text variant="caption" color="textMuted">{t`Guessing scores about ${chance}.`}</Text>
       {!border.hasMinimalPairs && (
         <Text variant="caption" color="textMuted">
           {t`Few words differ in these sounds alone, so the quiz asks which sound you heard.`}

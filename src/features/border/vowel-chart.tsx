@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { SIDES } from '../../domain/border';
 import type { Border } from '../../domain/border';
-import { Card } from '../../ui/card';
+import { Card, CARD_INSET } from '../../ui/card';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -30,7 +30,7 @@ export function VowelChart({ border }: { readonly border: Border }): ReactNode {
   const { t } = useLingui();
   const { colors, isDark } = useTheme();
   const { contentWidth } = useLayoutMetrics();
-  const width = Math.min(MAX_PLOT_WIDTH, contentWidth - 2 * SPACING.lg - 2 - AXIS_WIDTH);
+  const width = Math.min(MAX_PLOT_WIDTH, contentWidth - 2 * CARD_INSET - AXIS_WIDTH);
   const areaColor = isDark ? colors.divider : colors.neutralTint;
   const paths = layOutPaths(border, width);
 

@@ -55,10 +55,10 @@ export const BorderChartCard = memo(function BorderChartCard({
 function ScoreHistory({ borderId, color }: { borderId: string; color: ColorName }): ReactNode {
   const { t } = useLingui();
   const [limit, setLimit] = useState(INITIAL_ROUND_LIMIT);
-  const { data, hasFailed, retry } = useHistoryQuery(
+  const { data, hasFailed, retryQuery } = useHistoryQuery(
     useCallback((history) => history.listBorderScores(borderId, limit), [borderId, limit]),
   );
-  if (hasFailed) return <LoadFailureNotice onRetry={retry} />;
+  if (hasFailed) return <LoadFailureNotice onRetry={retryQuery} />;
   return (
     <>
       <ScoreChart scores={data?.scores} color={color} />

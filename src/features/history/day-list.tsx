@@ -22,7 +22,7 @@ export function DayList(): ReactNode {
   const {
     data: days,
     hasFailed,
-    retry,
+    retryQuery,
   } = useHistoryQuery(useCallback((history) => history.listDays(limit), [limit]));
   return (
     <HistoryList
@@ -34,7 +34,7 @@ export function DayList(): ReactNode {
       windowSize={5}
       onEndReached={() => days?.length === limit && setLimit(limit + PAGE_SIZE)}
       ListHeaderComponent={BackupNote}
-      ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retry} /> : null}
+      ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retryQuery} /> : null}
     />
   );
 }

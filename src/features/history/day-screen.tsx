@@ -21,7 +21,7 @@ export function DayScreen(): ReactNode {
   const {
     data: rounds,
     hasFailed,
-    retry,
+    retryQuery,
   } = useHistoryQuery(useCallback((history) => history.listRoundsOfDay(localDate), [localDate]));
   // A link can hold any text, and only a day with rounds is known to be a valid date.
   if (rounds?.length === 0) return <Redirect href="/history" />;
@@ -34,7 +34,7 @@ export function DayScreen(): ReactNode {
         data={rounds}
         keyExtractor={(round) => round.id}
         renderItem={({ item }) => <RoundRow round={item} />}
-        ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retry} /> : null}
+        ListEmptyComponent={hasFailed ? <LoadFailureNotice onRetry={retryQuery} /> : null}
       />
     </ScreenFrame>
   );

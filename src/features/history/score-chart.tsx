@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters';
 import { useServices } from '../../services/services-context';
+import { CARD_INSET } from '../../ui/card';
 import { useLayoutMetrics } from '../../ui/layout-metrics';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/theme';
 import {
   CHART_HEIGHT,
@@ -32,7 +33,7 @@ export function ScoreChart({ scores, color }: ScoreChartProps): ReactNode {
   const { Chart } = useServices();
   const { colors } = useTheme();
   const { formatPercentage } = useFormatters();
-  const width = useLayoutMetrics().contentWidth - 2 * SPACING.lg - 2 - AXIS_WIDTH;
+  const width = useLayoutMetrics().contentWidth - 2 * CARD_INSET - AXIS_WIDTH;
   const option = useMemo(
     () => scores && createScoreChartOption(scores, { line: colors[color], mark: colors.outline }),
     [scores, colors, color],

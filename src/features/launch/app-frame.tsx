@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LocalizationProvider } from '../../i18n/localization-provider';
 import { getDirection } from '../../i18n/supported-locales';
-import { LayoutMetricsProvider } from '../../ui/layout-metrics';
+import { LayoutMetricsProvider } from '../../ui/layout-metrics-provider';
 import { useTheme } from '../../ui/theme';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { ToastHost } from '../../ui/toast';

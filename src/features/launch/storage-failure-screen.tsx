@@ -64,7 +64,7 @@ function RecoveryScreen({ error, reopenStorage }: StorageFailureScreenProps): Re
   return (
     <Screen
       bar="none"
-      footer={<Button variant="filled" label={t`Try again`} onPress={recovery.retry} />}
+      footer={<Button variant="filled" label={t`Try again`} onPress={recovery.retryOpening} />}
     >
       <Message
         icon={HardDrive}

@@ -14,7 +14,7 @@ interface StorageRecovery {
   /** 0 to 1 while a backup is restored, or null. */
   readonly restoreFraction: number | null;
   readonly errorText: string | null;
-  readonly retry: () => void;
+  readonly retryOpening: () => void;
   readonly restoreSnapshot: () => void;
   readonly restoreBackup: () => void;
   readonly startWithoutProgress: () => void;
@@ -81,7 +81,7 @@ export function useStorageRecovery(reopenStorage: () => Promise<void>): StorageR
     isWorking,
     restoreFraction,
     errorText,
-    retry: () => runRecovery(() => Promise.resolve()),
+    retryOpening: () => runRecovery(() => Promise.resolve()),
     restoreSnapshot: () => runRecovery(() => restoreLatestSnapshot(databaseProvider, clock)),
     restoreBackup: () => runRecovery(restoreBackup),
     startWithoutProgress: () => runRecovery(startWithoutProgress),

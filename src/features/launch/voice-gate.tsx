@@ -65,7 +65,7 @@ function EngineFailedScreen(): ReactNode {
   const { t } = useLingui();
   const { discovery } = useSpeech();
   const [isRetrying, setIsRetrying] = useState(false);
-  const retry = (): void => {
+  const retryDiscovery = (): void => {
     setIsRetrying(true);
     void discovery.refreshVoices().then(() => setIsRetrying(false));
   };
@@ -75,7 +75,12 @@ function EngineFailedScreen(): ReactNode {
       footer={
         <>
           <OpenSpeechSettingsButton />
-          <Button variant="plain" label={t`Try again`} isDisabled={isRetrying} onPress={retry} />
+          <Button
+            variant="plain"
+            label={t`Try again`}
+            isDisabled={isRetrying}
+            onPress={retryDiscovery}
+          />
         </>
       }
     >

@@ -18,11 +18,12 @@ import { useRoundRunner } from './use-round-runner';
 
 export function RoundView({ round }: { readonly round: Round }): ReactNode {
   const { runner, state, hasExpired } = useRoundRunner(round);
-  const resume = (): void => runner.resume();
+  const resumeRound = (): void => runner.resume();
 
   if (hasExpired) return <ExpiredView />;
-  if (state.isPaused) return <PausedView state={state} onResume={resume} />;
-  if (state.phase === 'audioFailed') return <AudioFailedView state={state} onResume={resume} />;
+  if (state.isPaused) return <PausedView state={state} onResume={resumeRound} />;
+  if (state.phase === 'audioFailed')
+    return <AudioFailedView state={state} onResume={resumeRound} />;
   return <TrialView runner={runner} state={state} />;
 }
 

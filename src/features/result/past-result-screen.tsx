@@ -12,11 +12,11 @@ import { useRoundResult } from './use-round-result';
 /** A round's result, opened from History. */
 export function PastResultScreen(): ReactNode {
   const { i18n } = useLingui();
-  const { result, hasFailed, retry } = useRoundResult();
+  const { result, hasFailed, retryQuery } = useRoundResult();
   if (result === null) return <Redirect href="/" />;
   return (
     <Screen bar="header">
-      {hasFailed && <LoadFailureNotice onRetry={retry} />}
+      {hasFailed && <LoadFailureNotice onRetry={retryQuery} />}
       {result && (
         <>
           <ResultSummary result={result} title={i18n._(MODE_TITLES[result.mode])} />

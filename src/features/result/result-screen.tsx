@@ -14,7 +14,7 @@ import { VoiceTip } from './voice-tip';
 
 export function ResultScreen(): ReactNode {
   const { t } = useLingui();
-  const { result, unsavedResult, hasFailed, retry } = useRoundResult();
+  const { result, unsavedResult, hasFailed, retryQuery } = useRoundResult();
   const backButton = (
     <Button
       variant="plain"
@@ -28,7 +28,7 @@ export function ResultScreen(): ReactNode {
   if (result === undefined) {
     return (
       <Screen bar="none" footer={hasFailed && backButton}>
-        {hasFailed && <LoadFailureNotice onRetry={retry} />}
+        {hasFailed && <LoadFailureNotice onRetry={retryQuery} />}
       </Screen>
     );
   }

@@ -11,19 +11,19 @@ interface RoundResultQuery {
   readonly result: RoundResult | null | undefined;
   readonly unsavedResult: UnsavedResult | undefined;
   readonly hasFailed: boolean;
-  readonly retry: () => void;
+  readonly retryQuery: () => void;
 }
 
 /** Loads the result of the route's roundId, from memory if its commit failed. */
 export function useRoundResult(): RoundResultQuery {
   const { roundId } = useLocalSearchParams<{ roundId: string }>();
   const unsavedResult = useUnsavedResults().find(({ result }) => result.id === roundId);
-  const { data, hasFailed, retry } = useHistoryQuery(
+  const { data, hasFailed, retryQuery } = useHistoryQuery(
     useCallback(
       (history) =>
         unsavedResult ? Promise.resolve(unsavedResult.result) : history.getRoundResult(roundId),
       [roundId, unsavedResult],
     ),
   );
-  return { result: data, unsavedResult, hasFailed, retry };
+  return { result: data, unsavedResult, hasFailed, retryQuery };
 }

@@ -25,7 +25,7 @@ import { useBackupRestore } from './use-backup-restore';
 export function BackupScreen(): ReactNode {
   const { t } = useLingui();
   const backupExport = useBackupExport();
-  const { state, pickBackup, restoreBackup, dismiss } = useBackupRestore();
+  const { state, pickBackup, restoreBackup, resetState } = useBackupRestore();
 
   if (backupExport.fraction !== null) return <WorkingView fraction={backupExport.fraction} />;
   if (state.step === 'working') return <WorkingView fraction={state.fraction} />;
@@ -35,13 +35,13 @@ export function BackupScreen(): ReactNode {
       <PreviewView
         summary={state.summary}
         onRestore={() => restoreBackup(state.backup)}
-        onCancel={dismiss}
+        onCancel={resetState}
       />
     );
   }
 
   const exportBackup = (): void => {
-    dismiss();
+    resetState();
     backupExport.exportBackup();
   };
   const errorText = state.errorText ?? backupExport.errorText;

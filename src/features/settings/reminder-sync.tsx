@@ -25,14 +25,14 @@ export function ReminderSync(): null {
 
   useEffect(() => {
     if (!isForeground) return;
-    const turnOff = (explanation: string): void => {
+    const disableReminder = (explanation: string): void => {
       showToast(explanation);
       void updateSettings({ isReminderEnabled: false });
     };
-    const synchronize = async (): Promise<void> => {
+    const synchronizeReminder = async (): Promise<void> => {
       if (!isEnabled) return reminderScheduler.cancel();
       if (!(await reminderScheduler.hasPermission())) {
-        turnOff(t`Allow notifications in system settings`);
+        disableReminder(t`Allow notifications in system settings`);
         return;
       }
       const reminder = {
@@ -42,9 +42,9 @@ export function ReminderSync(): null {
       };
       return reminderScheduler
         .schedule(reminder, t`Daily reminder`)
-        .catch(() => turnOff(t`Your phone didn’t accept the reminder. Please try again.`));
+        .catch(() => disableReminder(t`Your phone didn’t accept the reminder. Please try again.`));
     };
-    queue.add(synchronize).catch(console.warn);
+    queue.add(synchronizeReminder).catch(console.warn);
   }, [isEnabled, time, isForeground, t, reminderScheduler, updateSettings, showToast, queue]);
 
   return null;

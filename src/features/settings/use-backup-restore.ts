@@ -17,7 +17,7 @@ interface BackupRestore {
   readonly state: RestoreState;
   readonly pickBackup: () => void;
   readonly restoreBackup: (backup: Backup) => void;
-  readonly dismiss: () => void;
+  readonly resetState: () => void;
 }
 
 export function useBackupRestore(): BackupRestore {
@@ -46,6 +46,6 @@ export function useBackupRestore(): BackupRestore {
     state,
     pickBackup: () => void pickBackup().catch(reportError),
     restoreBackup: (backup) => void restoreBackup(backup).catch(reportError),
-    dismiss: () => setState({ step: 'idle' }),
+    resetState: () => setState({ step: 'idle' }),
   };
 }

@@ -1,7 +1,12 @@
-import { getClipDurationMs } from '../../../src/audio/clip';
 import { normalizeClip, padClip } from '../../../src/audio/normalization';
 import { measureLevels } from '../../../scripts/audio-evaluation/level-meter';
-import { createToneClip, mapSamples, readFixtureClip, SAMPLE_RATE } from './test-clips';
+import {
+  createToneClip,
+  getClipDurationMs,
+  mapSamples,
+  readFixtureClip,
+  SAMPLE_RATE,
+} from './test-clips';
 
 const FIXTURE_NAMES = ['slt', 'rms'].flatMap((voice) =>
   'ship sheep sit seat rich reach list least grin green'

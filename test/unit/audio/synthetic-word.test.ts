@@ -1,8 +1,7 @@
-import { getClipDurationMs } from '../../../src/audio/clip';
 import { decodeWav } from '../../../src/audio/wav';
 import { catalog } from '../../../src/content/catalog';
 import { renderSyntheticWord } from '../../fakes/synthetic-word';
-import { isContrastAudible, prepareClip } from './test-clips';
+import { getClipDurationMs, isContrastAudible, prepareClip } from './test-clips';
 
 const REQUEST = { text: 'ship', voiceId: 'en-us-x-tpf-local', speed: 1, pitch: 1 };
 

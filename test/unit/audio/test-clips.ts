@@ -36,3 +36,7 @@ export function createToneClip(segments) {
 export function mapSamples(clip, transform) {
   return { ...clip, samples: clip.samples.map(transform) };
 }
+
+export function getClipDurationMs(clip) {
+  return (clip.samples.length / clip.sampleRate) * 1000;
+}

@@ -1,8 +1,7 @@
 import { WaveFile } from 'wavefile';
 
-import { getClipDurationMs } from '../../../src/audio/clip';
 import { decodeWav, encodeWav } from '../../../src/audio/wav';
-import { readFixtureClip } from './test-clips';
+import { getClipDurationMs, readFixtureClip } from './test-clips';
 
 const INTEGER_SAMPLES = [0, 16_384, -16_384, 8192];
 const FLOAT_SAMPLES = [0, 0.5, -0.5, 0.25];

@@ -28,6 +28,11 @@ it('resumes a stored round at its first unanswered trial', () => {
   expect(createState(4).trialIndex).toBe(4);
 });
 
+it('returns the same state when a round that has just started resumes', () => {
+  const state = createState();
+  expect(reduceRoundState(state, { type: 'resumed' })).toBe(state);
+});
+
 it('ignores an answer before the target starts', () => {
   expect(getCurrentTrial(reduceEvents(ANSWER_A)).answer).toBeNull();
 });

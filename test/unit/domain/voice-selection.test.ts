@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit';
 
-import { parseGeneratedVoiceNumber, selectUsableVoices } from '../../../src/domain/voice-selection';
+import { parseGeneratedVoiceNumber } from '../../../src/domain/voice-name';
+import { selectUsableVoices } from '../../../src/domain/voice-selection';
 import iphoneStock from '../../fixtures/voice-lists/iphone-stock.json';
 import noEnglish from '../../fixtures/voice-lists/no-english.json';
 import pixelGoogle from '../../fixtures/voice-lists/pixel-google.json';

@@ -1,5 +1,5 @@
-import { getClipDurationMs } from '../../../src/audio/clip';
 import { createEnvironment, createJob, runUntilIdle, SHIP } from '../../support/round-environment';
+import { getClipDurationMs } from '../audio/test-clips';
 
 let environment;
 beforeEach(async () => {

@@ -1,8 +1,5 @@
-import { createContext, useMemo } from 'react';
-import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { createContext } from 'react';
 
-import { useAccessibilityState } from '../services/services-context';
 import { useRequiredContext } from '../services/use-required-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';
 
@@ -22,24 +19,17 @@ interface LayoutMetrics {
   readonly isNarrowWindow: boolean;
 }
 
-const LayoutMetricsContext = createContext<LayoutMetrics | null>(null);
-
-/** Subscribes to the window size and the font scale once, instead of in each component. */
-export function LayoutMetricsProvider({ children }: { readonly children: ReactNode }): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const { fontScale } = useAccessibilityState();
-  const metrics = useMemo(
-    () => computeLayoutMetrics(width, height, fontScale),
-    [width, height, fontScale],
-  );
-  return <LayoutMetricsContext value={metrics}>{children}</LayoutMetricsContext>;
-}
+export const LayoutMetricsContext = createContext<LayoutMetrics | null>(null);
 
 export function useLayoutMetrics(): LayoutMetrics {
   return useRequiredContext(LayoutMetricsContext, 'LayoutMetricsContext');
 }
 
-function computeLayoutMetrics(width: number, height: number, fontScale: number): LayoutMetrics {
+export function computeLayoutMetrics(
+  width: number,
+  height: number,
+  fontScale: number,
+): LayoutMetrics {
   const isNarrowWindow = width < NARROW_WINDOW_WIDTH;
   const screenPadding = isNarrowWindow ? SPACING.lg : SPACING.xl;
   return {

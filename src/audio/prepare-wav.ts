@@ -1,5 +1,5 @@
-import { normalizeClip, padClip } from '../../src/audio/normalization';
-import { decodeWav, encodeWav } from '../../src/audio/wav';
+import { normalizeClip, padClip } from './normalization';
+import { decodeWav, encodeWav } from './wav';
 
 /** Converts an engine's output to the file that the app caches and plays. */
 export function prepareWav(bytes: Uint8Array): Uint8Array {
