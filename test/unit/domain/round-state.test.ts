@@ -90,6 +90,11 @@ describe('the comparison', () => {
     expect(findComparableTrial(state)).toBeUndefined();
   });
 
+  it('ends when the trial that it holds resumes', () => {
+    const state = reduceEvents(START, ANSWER_B, ADVANCE, COMPARE, { type: 'resumed' });
+    expect(state.isComparing).toBe(false);
+  });
+
   it('makes the trial that it holds play again', () => {
     expect(reduceEvents(START, ANSWER_B, ADVANCE, START, COMPARE).phase).toBe('listening');
   });

@@ -176,6 +176,7 @@ describe('names', () => {
     ['アヴァ（拡張）', 'アヴァ'],
     ['com.example.ava', 'US voice 1'],
     ['en_US-ava-medium', 'US voice 1'],
+    ['talker-1', 'US voice 1'],
     ['', 'US voice 1'],
     [undefined, 'US voice 1'],
   ])('shows the name %j as %j', (name, expectedName) => {
@@ -203,6 +204,12 @@ describe('names', () => {
   ])('parses the generated number of %j as %j', (name, expectedNumber) => {
     expect(parseGeneratedVoiceNumber(name)).toBe(expectedNumber);
   });
+});
+
+it('does not offer a talker whose only voice needs the network', () => {
+  const deviceVoice = createDeviceVoice('talker-1', 'en-US', { isNetworkRequired: true });
+
+  expect(selectUsableVoices([deviceVoice])).toEqual([]);
 });
 
 it('keeps an entry that has only an identifier and a language', () => {
