@@ -28,8 +28,6 @@ export async function countPixels(color) {
 beforeAll(() => {
   // drawOffscreen runs Skia's own reconciler, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  // The chart library calls SkPath methods for which this version of Skia prints a deprecation.
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   // CanvasKit has no system fonts.
   const fontProvider = Skia.TypefaceFontProvider.Make();
   const fontData = Skia.Data.fromBytes(Uint8Array.from(readFileSync(FONT_PATH)));
