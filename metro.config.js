@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// inlineRequires evaluates a module on first use, which shortens the launch. Skia before 2.8 also
-// depends on it: its video module throws when it is evaluated without Reanimated.
+// inlineRequires evaluates a module on first use. Skia before 2.8 depends on that: its unused video
+// module throws when it is evaluated without Reanimated.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
